@@ -1,0 +1,2 @@
+// SCAFFOLD(account)
+export default {}

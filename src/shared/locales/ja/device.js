@@ -1,0 +1,2 @@
+// SCAFFOLD(phone)
+export default {}

@@ -1,0 +1,2 @@
+// SCAFFOLD(lead)
+export default {}

@@ -1,0 +1,40 @@
+// Formats numbers and times for display.
+
+const SECONDS_PER_MINUTE = 60
+
+const dateFormatsByKey = new Map()
+
+// Constructing an Intl.DateTimeFormat costs far more than using one, and lists format a time per row.
+function getDateFormat (language, options) {
+  const key = JSON.stringify([language, options])
+  if (!dateFormatsByKey.has(key)) dateFormatsByKey.set(key, new Intl.DateTimeFormat(language, options))
+  return dateFormatsByKey.get(key)
+}
+
+/** Formats 254 as "4:14". */
+export function formatDuration (durationSec) {
+  const totalSeconds = Math.round(durationSec)
+  const seconds = String(totalSeconds % SECONDS_PER_MINUTE).padStart(2, '0')
+  return `${Math.floor(totalSeconds / SECONDS_PER_MINUTE)}:${seconds}`
+}
+
+/** Formats a 24-hour time, "22:41". timeZone defaults to the device's. */
+export function formatClockTime ({ timeMs, timeZone }) {
+  return getDateFormat('en-GB', { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }).format(timeMs)
+}
+
+/** Formats a weekday, month and day in the order that language uses. */
+export function formatDate ({ timeMs, language, timeZone, hasYear = false }) {
+  const year = hasYear ? 'numeric' : undefined
+  return getDateFormat(language, { weekday: 'short', year, month: 'short', day: 'numeric', timeZone }).format(timeMs)
+}
+
+/** Formats 1284 as "1,284", which is the form of all three languages. */
+export function formatCount (count) {
+  return count.toLocaleString('en-US')
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function formatDetails (parts) {
+  return parts.filter(Boolean).join(' · ')
+}
