@@ -1,0 +1,2 @@
+// SCAFFOLD(crate)
+export const crateFunctions = { callables: {} }

@@ -1,0 +1,2 @@
+// SCAFFOLD(cues)
+export const cueFunctions = { callables: {} }

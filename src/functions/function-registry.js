@@ -1,0 +1,25 @@
+// The server's whole surface, by subject.
+
+import { boothFunctions } from './booths/booth-functions.js'
+import { crateFunctions } from './crate/crate-functions.js'
+import { cueFunctions } from './cues/cue-functions.js'
+import { imageFunctions } from './images/image-functions.js'
+import { importFunctions } from './imports/import-functions.js'
+import { lookupFunctions } from './lookups/lookup-functions.js'
+import { planFunctions } from './plans/plan-functions.js'
+import { sessionFunctions } from './sessions/session-functions.js'
+import { staffFunctions } from './staff/staff-functions.js'
+
+const SUBJECTS = [
+  boothFunctions, crateFunctions, cueFunctions, imageFunctions, importFunctions, lookupFunctions, planFunctions,
+  sessionFunctions, staffFunctions
+]
+
+/** By function name: `{ access, schema, handler({ context, caller, input }), options?, maxPayloadBytes? }`. */
+export const CALLABLES = Object.assign({}, ...SUBJECTS.map((subject) => subject.callables))
+
+/** By function name: `{ documentPattern, handler({ context, params, document }), options? }`, run on creation. */
+export const TRIGGERS = Object.assign({}, ...SUBJECTS.map((subject) => subject.triggers))
+
+/** Functions of `{ context }` that run every minute. */
+export const SCHEDULED_JOBS = SUBJECTS.flatMap((subject) => subject.scheduledJobs ?? [])

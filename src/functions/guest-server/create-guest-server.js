@@ -1,0 +1,6 @@
+// SCAFFOLD(guest)
+import express from 'express'
+
+export function createGuestServer ({ context, guestPage }) {
+  return express()
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD(shelf)
+export const imageFunctions = { callables: {} }

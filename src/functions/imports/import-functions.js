@@ -1,0 +1,2 @@
+// SCAFFOLD(imports)
+export const importFunctions = { callables: {} }

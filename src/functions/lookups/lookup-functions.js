@@ -1,0 +1,2 @@
+// SCAFFOLD(providers)
+export const lookupFunctions = { callables: {} }

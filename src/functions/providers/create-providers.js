@@ -1,0 +1,4 @@
+// SCAFFOLD(providers)
+export function createProviders ({ getSettings }) {
+  return { getSettings }
+}
