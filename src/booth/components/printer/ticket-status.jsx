@@ -1,0 +1,8 @@
+// SCAFFOLD(phone)
+export function TicketStatus () {
+  return null
+}
+
+export function MissedTicketsBanner () {
+  return null
+}

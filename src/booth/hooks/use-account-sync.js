@@ -1,0 +1,44 @@
+// Keeps the account slice in step with Firebase. The stored copy lets the app open with no connection.
+
+import { useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import {
+  accountRestored, accountSlice, boothChanged, boothDataCleared, membershipChanged, selectUser, userChanged
+} from '#booth/store/account.js'
+import { serverReachabilityChanged } from '#booth/store/connection.js'
+import { liveDataApi } from '#booth/store/live-data.js'
+import { getBoothPath } from '#shared/documents/paths.js'
+
+import { useServices } from './use-services.js'
+import { useStoredSlice } from './use-stored-slice.js'
+
+export function useAccountSync () {
+  const dispatch = useDispatch()
+  const { backend } = useServices()
+  const { uid, boothId } = useSelector(selectUser) ?? {}
+
+  useStoredSlice({ key: 'account', slice: accountSlice, createRestoredAction: accountRestored })
+
+  useEffect(() => backend.auth.subscribeToUser((user) => dispatch(userChanged(user))), [backend, dispatch])
+
+  useEffect(() => {
+    if (!boothId) return
+    const unsubscribeFromBooth = backend.subscribeToDocument({
+      path: getBoothPath(boothId),
+      onData: (booth) => dispatch(boothChanged(booth)),
+      onSyncChange: (isSynced) => dispatch(serverReachabilityChanged(isSynced))
+    })
+    const unsubscribeFromMembership = backend.subscribeToDocument({
+      path: getBoothPath(boothId, 'staffMembers', uid),
+      onData: (membership) => dispatch(membershipChanged(membership))
+    })
+    return () => {
+      unsubscribeFromBooth()
+      unsubscribeFromMembership()
+      dispatch(serverReachabilityChanged(true))
+      dispatch(liveDataApi.util.resetApiState())
+      dispatch(boothDataCleared())
+    }
+  }, [backend, dispatch, uid, boothId])
+}

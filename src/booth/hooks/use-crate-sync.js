@@ -1,0 +1,2 @@
+// SCAFFOLD(crate)
+export function useCrateSync () {}

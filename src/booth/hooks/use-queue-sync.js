@@ -1,0 +1,2 @@
+// SCAFFOLD(lead)
+export function useQueueSync () {}

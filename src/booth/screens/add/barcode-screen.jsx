@@ -1,0 +1,4 @@
+// SCAFFOLD(providers)
+export function BarcodeScreen () {
+  return null
+}

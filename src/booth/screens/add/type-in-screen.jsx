@@ -1,0 +1,4 @@
+// SCAFFOLD(providers)
+export function TypeInScreen () {
+  return null
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(crate)
+export function CrateScreen () {
+  return null
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(crate)
+export function FilteredRecordsScreen () {
+  return null
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(crate)
+export function RecordScreen () {
+  return null
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(lead)
+export function GuestStatsScreen () {
+  return null
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(crate)
+export function AddToSetScreen () {
+  return null
+}

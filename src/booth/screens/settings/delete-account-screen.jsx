@@ -1,0 +1,4 @@
+// SCAFFOLD(account)
+export function DeleteAccountScreen () {
+  return null
+}

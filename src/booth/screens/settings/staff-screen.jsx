@@ -1,0 +1,4 @@
+// SCAFFOLD(account)
+export function StaffScreen () {
+  return null
+}

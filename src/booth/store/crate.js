@@ -1,0 +1,4 @@
+// SCAFFOLD(crate)
+import { createSlice } from '@reduxjs/toolkit'
+
+export const crateSlice = createSlice({ name: 'crate', initialState: {}, reducers: {} })

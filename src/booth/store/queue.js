@@ -1,0 +1,4 @@
+// SCAFFOLD(lead)
+import { createSlice } from '@reduxjs/toolkit'
+
+export const queueSlice = createSlice({ name: 'queue', initialState: {}, reducers: {} })
