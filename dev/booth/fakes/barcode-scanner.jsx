@@ -1,0 +1,4 @@
+// SCAFFOLD(providers)
+export function createFakeBarcodeScanner () {
+  return {}
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(phone)
+export function createFakeCrashReporter () {
+  return { captureError: console.error }
+}

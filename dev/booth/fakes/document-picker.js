@@ -1,0 +1,4 @@
+// SCAFFOLD(imports)
+export function createFakeDocumentPicker () {
+  return {}
+}

@@ -1,0 +1,4 @@
+export function createFakeHaptics () {
+  const playedPatterns = []
+  return { playedPatterns, playHaptic: (pattern) => { playedPatterns.push(pattern) } }
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(shelf)
+export function createFakeMediaStore () {
+  return {}
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(lead)
+export function createFakeMicrophone () {
+  return {}
+}

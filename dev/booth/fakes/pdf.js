@@ -1,0 +1,4 @@
+// SCAFFOLD(lead)
+export function createFakePdf () {
+  return {}
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(phone)
+export function createFakePush () {
+  return {}
+}

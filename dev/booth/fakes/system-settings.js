@@ -1,0 +1,4 @@
+export function createFakeSystemSettings () {
+  let openCount = 0
+  return { openSettings: async () => { openCount += 1 }, getOpenCount: () => openCount }
+}

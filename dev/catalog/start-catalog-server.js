@@ -1,0 +1,4 @@
+// SCAFFOLD(providers)
+export async function startCatalogServer ({ host, port }) {
+  return { providerSettings: {} }
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(account)
+export function createDevFunctions ({ context }) {
+  return {}
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(guest)
+export async function buildDevGuestPage ({ ports }) {
+  return null
+}

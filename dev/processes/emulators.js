@@ -1,0 +1,53 @@
+// Starts the Firebase emulators.
+
+import { spawnSync } from 'node:child_process'
+import { rmSync, writeFileSync } from 'node:fs'
+
+import { DEV_PROJECT_ID } from '#dev/addresses.js'
+import { host } from '#dev/environment.js'
+
+import { startService } from './child-processes.js'
+import { assertPortsFree, waitForPort } from './tcp-ports.js'
+
+const PREREQUISITES = [
+  { command: 'java', args: ['-version'], message: 'Java was not found. Install Java 17 or later.' },
+  { command: 'firebase', args: ['--version'], message: 'The Firebase CLI was not found. Run: npm install -g firebase-tools@14.27' }
+]
+
+function assertPrerequisites () {
+  for (const { command, args, message } of PREREQUISITES) {
+    if (spawnSync(command, args).status !== 0) throw new Error(message)
+  }
+}
+
+// The CLI takes ports only from a configuration file, which must be in the same directory as the rules.
+function writeEmulatorConfig (ports) {
+  const configPath = `.firebase-dev-${ports.hub}.json`
+  const emulators = {
+    auth: { host, port: ports.auth },
+    firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+    hub: { host, port: ports.hub },
+    logging: { host, port: ports.logging },
+    ui: { enabled: false },
+    singleProjectMode: false
+  }
+  writeFileSync(configPath, JSON.stringify({ firestore: { rules: 'firestore.rules' }, emulators }))
+  process.on('exit', () => rmSync(configPath, { force: true }))
+  return configPath
+}
+
+export async function waitForEmulators (ports) {
+  await Promise.all([ports.firestore, ports.auth].map(waitForPort))
+}
+
+export async function startEmulators (ports) {
+  assertPrerequisites()
+  await assertPortsFree([ports.auth, ports.firestore, ports.firestoreWebsocket, ports.hub, ports.logging])
+  startService({
+    name: 'Firebase emulators',
+    command: 'firebase',
+    args: ['emulators:start', '--only', 'auth,firestore', '--project', DEV_PROJECT_ID, '--config', writeEmulatorConfig(ports)],
+    isQuiet: true
+  })
+  await waitForEmulators(ports)
+}

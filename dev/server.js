@@ -1,0 +1,28 @@
+// Usage: node dev/server.js BASE_PORT
+// Runs the local catalog, every function and the guest page in one process.
+
+import './functions/silence-debug-log.js'
+
+import express from 'express'
+
+import { DEV_PROJECT_ID, getPorts } from './addresses.js'
+import { startCatalogServer } from './catalog/start-catalog-server.js'
+import { host } from './environment.js'
+import { createDevFunctions } from './functions/create-dev-functions.js'
+import { createFunctionHost } from './functions/function-host.js'
+import { createLocalBackend } from './functions/local-backend.js'
+import { subscribeToTriggers } from './functions/trigger-runner.js'
+import { buildDevGuestPage } from './guest/build-dev-guest-page.js'
+
+const SCHEDULER_INTERVAL_MS = 15_000
+
+const ports = getPorts(Number(process.argv[2]))
+const catalog = await startCatalogServer({ host, port: ports.catalog })
+const guestPage = await buildDevGuestPage({ ports })
+const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings: catalog.providerSettings, guestPage })
+const { context, functions } = backend
+
+subscribeToTriggers(backend)
+setInterval(() => functions.runScheduledJobs.run().catch(console.error), SCHEDULER_INTERVAL_MS)
+createFunctionHost({ ...functions, ...createDevFunctions({ context }) }).listen(ports.functions, host)
+express().use((request, response) => functions.serveGuestPage(request, response)).listen(ports.guest, host)

@@ -1,0 +1,51 @@
+// `npm run dev`: the emulators, the dev server, the demo data and Metro.
+
+import { once } from 'node:events'
+
+import { getPorts } from './addresses.js'
+import { applyEmulatorEnvironment, devBasePort, host } from './environment.js'
+import { startChild, startService, superviseChildren } from './processes/child-processes.js'
+import { startEmulators } from './processes/emulators.js'
+import { assertPortsFree, waitForPort } from './processes/tcp-ports.js'
+
+const ports = getPorts(devBasePort)
+
+function startMetro () {
+  startService({
+    name: 'Metro',
+    command: 'expo',
+    args: ['start', '--port', String(ports.metro)],
+    env: { EXPO_PUBLIC_FOLDER: 'dev/booth/public' },
+    isQuiet: true
+  })
+}
+
+/** Compiles the preview before its address is printed, so that the first visit does not wait on a blank page. */
+async function compilePreview () {
+  await waitForPort(ports.metro)
+  const response = await fetch(`http://${host}:${ports.metro}/dev/booth/preview-entry.bundle?platform=web&dev=true`)
+  const body = await response.text()
+  if (!response.ok) throw new Error(`Metro answered status=${response.status} for the preview bundle: ${body}`)
+}
+
+async function startBackend () {
+  await startEmulators(ports)
+  startService({
+    name: 'Dev server',
+    command: process.execPath,
+    args: ['--watch', '--watch-preserve-output', 'dev/server.js', String(devBasePort)]
+  })
+  await waitForPort(ports.guest)
+}
+
+await superviseChildren(async () => {
+  applyEmulatorEnvironment(ports)
+  await assertPortsFree([ports.metro, ports.guest, ports.functions, ports.catalog])
+  console.log('Starting the emulators and compiling the app. The first start takes a minute or two.')
+  startMetro()
+  await Promise.all([startBackend(), compilePreview()])
+
+  const [exitCode] = await once(startChild({ command: process.execPath, args: ['dev/seed/seed.js', String(devBasePort)] }), 'exit')
+  if (exitCode !== 0) throw new Error(`Seeding exited with exitCode=${exitCode}`)
+  console.log('Press Ctrl-C to stop.')
+})

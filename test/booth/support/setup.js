@@ -1,0 +1,9 @@
+// The mocks that the native libraries ship for Jest.
+
+import { configure } from '@testing-library/react-native'
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-localize', () => require('react-native-localize/mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+
+configure({ asyncUtilTimeout: 20_000 })
