@@ -1,0 +1,6 @@
+// SCAFFOLD(imports)
+import express from 'express'
+
+export function createYoutubeRouter () {
+  return express.Router()
+}
