@@ -4,8 +4,9 @@ import { randomInt } from 'node:crypto'
 
 import { fetchDocument } from '#functions/common/documents.js'
 import { BOOTH_SCHEMA_VERSION, getBoothPath } from '#shared/documents/paths.js'
-import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 import { DEFAULT_ACCENT_COLOR } from '#shared/theme/tokens.js'
+
+import { assertUserExists, createAccountHasBoothError, getAccountRef } from './accounts.js'
 
 // Without the look-alikes 0, 1, i, l and o, since the address is also printed for typing.
 const QR_SLUG_ALPHABET = '23456789abcdefghjkmnpqrstuvwxyz'
@@ -39,17 +40,16 @@ function createBoothDocument ({ input, ownerId, nowMs }) {
   }
 }
 
-/** A retry returns the booth that the first call created. `accounts/{uid}` holds an account to one booth. */
+/** A retry returns the booth that the first call created. */
 export async function createBooth ({ context, caller, input }) {
   const { firestore, auth } = context
-  const accountRef = firestore.doc(`accounts/${caller.uid}`)
+  const accountRef = getAccountRef({ context, uid: caller.uid })
+  await assertUserExists({ context, uid: caller.uid })
 
   const boothId = await firestore.runTransaction(async (transaction) => {
     const account = await fetchDocument(transaction, accountRef)
     if (account?.role === 'owner') return account.boothId
-    if (account) {
-      throw createCodedError({ code: ERROR_CODES.ACCOUNT_HAS_BOOTH, message: `uid=${caller.uid} belongs to boothId=${account.boothId}` })
-    }
+    if (account) throw createAccountHasBoothError(account)
 
     const boothRef = firestore.collection('booths').doc()
     transaction.create(boothRef, createBoothDocument({ input, ownerId: caller.uid, nowMs: context.getNowMs() }))
