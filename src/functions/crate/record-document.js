@@ -1,27 +1,18 @@
-// The stored form of a record.
+// The stored form of a record, and of a deleted record or set.
 
 import { FieldValue } from 'firebase-admin/firestore'
 
-const RECORD_DEFAULTS = {
-  year: null,
-  genre: null,
-  coverUrl: null,
-  barcode: null,
-  discogsId: null,
-  deezerAlbumId: null,
-  appleAlbumId: null,
-  appleStorefront: null,
-  sourceLinks: [],
-  bpm: null,
-  tracks: [],
-  aliases: [],
-  shelfLocation: null,
-  isAvailable: true,
-  source: 'manual',
-  enrichmentStatus: 'skipped',
-  importId: null
-}
+import { getCompleteRecordFields } from '#shared/crate/record-defaults.js'
 
 export function createRecordDocument ({ boothId, fields, nowMs }) {
-  return { ...RECORD_DEFAULTS, ...fields, boothId, isDeleted: false, addedAt: new Date(nowMs), updatedAt: FieldValue.serverTimestamp() }
+  return { ...getCompleteRecordFields(fields), boothId, addedAt: new Date(nowMs), updatedAt: FieldValue.serverTimestamp() }
+}
+
+/** A tombstone replaces a deleted document, so that a delta query reports the deletion. */
+export function createTombstone () {
+  return { isDeleted: true, updatedAt: FieldValue.serverTimestamp() }
+}
+
+export function isLiveDocument (document) {
+  return document?.isDeleted === false
 }
