@@ -18,7 +18,6 @@ import { createFakePush } from './fakes/push.js'
 import { fakeScreenStack } from './fakes/screen-stack.jsx'
 import { createFakeShare } from './fakes/share.js'
 import { createFakeSystemSettings } from './fakes/system-settings.js'
-import { createFakeTicketRasterizer } from './fakes/ticket-rasterizer.js'
 import { createFakeTimePicker } from './fakes/time-picker.jsx'
 import { createFakeYoutubeAuth } from './fakes/youtube-auth.js'
 
@@ -42,7 +41,6 @@ export function createFakeAdapters ({ firebase }) {
     screenStack: fakeScreenStack,
     share: createFakeShare(),
     systemSettings: createFakeSystemSettings(),
-    ticketRasterizer: createFakeTicketRasterizer(),
     timePicker: createFakeTimePicker(),
     youtubeAuth: createFakeYoutubeAuth()
   }

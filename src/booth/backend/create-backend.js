@@ -24,17 +24,22 @@ function createQuery (firestore, { path, filters = [], order = [], cursor, maxCo
   )
 }
 
-// The SDK's cache is in memory and starts empty, so a cached snapshot would report existing data as missing.
-// onData gets only snapshots that the server confirmed; onSyncChange reports whether the listener is current.
-function subscribeToSnapshots ({ target, getData, onData, onError, onSyncChange }) {
+function subscribeToSnapshots ({ target, onData, onError }) {
   return subscribeWithRetry({
     subscribe: (handlers) => onSnapshot(target, { includeMetadataChanges: true }, handlers.onData, handlers.onError),
-    onData (snapshot) {
-      onSyncChange?.(!snapshot.metadata.fromCache)
-      if (!snapshot.metadata.fromCache) onData(getData(snapshot))
-    },
+    onData,
     onError: (error) => onError?.(convertFirebaseError(error))
   })
+}
+
+// The SDK's cache is in memory and starts empty, so a cached snapshot would report existing data as missing.
+// onData gets only snapshots that the server confirmed; onSyncChange reports whether the listener is current.
+function subscribeToConfirmedData ({ target, getData, onData, onError, onSyncChange }) {
+  function handleSnapshot (snapshot) {
+    onSyncChange?.(!snapshot.metadata.fromCache)
+    if (!snapshot.metadata.fromCache) onData(getData(snapshot))
+  }
+  return subscribeToSnapshots({ target, onData: handleSnapshot, onError })
 }
 
 function getPlainDocuments (querySnapshot) {
@@ -59,11 +64,19 @@ export function createBackend ({ auth, firestore, functions }) {
     },
 
     subscribeToDocument ({ path, ...handlers }) {
-      return subscribeToSnapshots({ target: doc(firestore, path), getData: getPlainDocument, ...handlers })
+      return subscribeToConfirmedData({ target: doc(firestore, path), getData: getPlainDocument, ...handlers })
     },
 
     subscribeToQuery ({ descriptor, ...handlers }) {
-      return subscribeToSnapshots({ target: createQuery(firestore, descriptor), getData: getPlainDocuments, ...handlers })
+      return subscribeToConfirmedData({ target: createQuery(firestore, descriptor), getData: getPlainDocuments, ...handlers })
+    },
+
+    /** onData gets `{ documents, isCurrent }`: only what changed, and whether the server confirmed the snapshot. */
+    subscribeToQueryChanges ({ descriptor, onData, onError }) {
+      function handleSnapshot (snapshot) {
+        onData({ documents: snapshot.docChanges().map((change) => getPlainDocument(change.doc)), isCurrent: !snapshot.metadata.fromCache })
+      }
+      return subscribeToSnapshots({ target: createQuery(firestore, descriptor), onData: handleSnapshot, onError })
     }
   }
 }

@@ -61,5 +61,8 @@ export default {
   STAFF_LIMIT_REACHED: 'Every staff seat is taken. Remove someone or cancel an invite first.',
   ALREADY_INVITED: 'That email is already on your staff list.',
   INVITE_NOT_FOUND: 'That invite is no longer open. Ask the owner for a new one.',
+  PRINTER_UNREACHABLE: 'The printer isn’t answering. Check that it is on and on this Wi-Fi.',
+  PRINTER_NOT_READY: 'The printer is out of paper or its cover is open.',
+  MICROPHONE_UNAVAILABLE: 'The microphone couldn’t start. Another app may be using it.',
   EMAIL_NOT_VERIFIED: 'Verify your email first. The link is in your inbox.'
 }

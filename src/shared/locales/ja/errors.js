@@ -61,5 +61,8 @@ export default {
   STAFF_LIMIT_REACHED: 'スタッフ枠がいっぱいです。先にスタッフを外すか、招待を取り消してください。',
   ALREADY_INVITED: 'このメールアドレスはすでにスタッフ一覧にあります。',
   INVITE_NOT_FOUND: 'この招待は無効です。オーナーに再招待を依頼してください。',
+  PRINTER_UNREACHABLE: 'プリンターが応答しません。電源とWi-Fi接続を確認してください。',
+  PRINTER_NOT_READY: 'プリンターの用紙が切れているか、カバーが開いています。',
+  MICROPHONE_UNAVAILABLE: 'マイクを開始できません。ほかのアプリが使用中の可能性があります。',
   EMAIL_NOT_VERIFIED: '先にメールアドレスを確認してください。確認リンクを送信済みです。'
 }

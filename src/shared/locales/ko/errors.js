@@ -61,5 +61,8 @@ export default {
   STAFF_LIMIT_REACHED: '스태프 자리가 모두 찼어요. 먼저 스태프를 내보내거나 초대를 취소해 주세요.',
   ALREADY_INVITED: '이미 스태프 목록에 있는 이메일이에요.',
   INVITE_NOT_FOUND: '더 이상 유효하지 않은 초대예요. 운영자에게 다시 요청해 주세요.',
+  PRINTER_UNREACHABLE: '프린터가 응답하지 않아요. 전원과 Wi-Fi 연결을 확인해 주세요.',
+  PRINTER_NOT_READY: '프린터에 용지가 없거나 덮개가 열려 있어요.',
+  MICROPHONE_UNAVAILABLE: '마이크를 켤 수 없어요. 다른 앱에서 사용 중일 수 있어요.',
   EMAIL_NOT_VERIFIED: '먼저 이메일을 인증해 주세요. 메일함에 링크를 보냈어요.'
 }

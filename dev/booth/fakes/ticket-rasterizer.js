@@ -1,4 +1,0 @@
-// SCAFFOLD(phone)
-export function createFakeTicketRasterizer () {
-  return {}
-}
