@@ -1,0 +1,31 @@
+// The searchable form of one record, computed once for each record object.
+
+import { createSearchText } from './search-text.js'
+
+const LEADING_ARTICLE_PATTERN = /^the /i
+
+const entriesByRecord = new WeakMap()
+
+function createIndexEntry (record) {
+  const names = [record.artist, record.title].concat(record.aliases ?? [])
+  // "beatles" is the whole name of The Beatles, and ranks as such.
+  if (LEADING_ARTICLE_PATTERN.test(record.artist)) names.push(record.artist.replace(LEADING_ARTICLE_PATTERN, ''))
+  const trackTitles = (record.tracks ?? []).map((track) => track.title)
+  return { record, names: createSearchText(names), tracks: createSearchText(trackTitles) }
+}
+
+/** Returns { record, names, tracks }. A changed record must be a new object. */
+export function getIndexEntry (record) {
+  if (!entriesByRecord.has(record)) entriesByRecord.set(record, createIndexEntry(record))
+  return entriesByRecord.get(record)
+}
+
+/** Returns the entries that contain at least one of fragments. The loop is indexed because it is the hottest in a search. */
+export function filterEntries ({ entries, fragments }) {
+  return entries.filter(({ names, tracks }) => {
+    for (let index = 0; index < fragments.length; index++) {
+      if (tracks.compact.includes(fragments[index]) || names.compact.includes(fragments[index])) return true
+    }
+    return false
+  })
+}
