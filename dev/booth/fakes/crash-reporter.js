@@ -1,4 +1,3 @@
-// SCAFFOLD(phone)
 export function createFakeCrashReporter () {
-  return { captureError: console.error }
+  return { captureError: (error) => console.error(error) }
 }

@@ -1,0 +1,56 @@
+// Local notifications. A notification's id is the path that it opens.
+
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
+import { Platform } from 'react-native'
+
+import { escapeNotificationText } from '#booth/device/android-text.js'
+
+// Without a press action, tapping an Android notification does not open the app.
+export const ANDROID_NOTIFICATION_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
+
+let onPress = null
+let pendingPath = null
+
+// A tap that launches the app arrives before the booth has subscribed.
+async function handleEvent ({ type, detail }) {
+  const path = detail.notification?.data?.path
+  if (type !== EventType.PRESS || !path) return
+  if (onPress) onPress(path)
+  else pendingPath = path
+}
+
+notifee.onForegroundEvent(handleEvent)
+notifee.onBackgroundEvent(handleEvent)
+
+function isAuthorized ({ authorizationStatus }) {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+}
+
+function formatText (text) {
+  return Platform.OS === 'android' ? escapeNotificationText(text) : text
+}
+
+export const notifications = {
+  fetchIsPermitted: () => notifee.getNotificationSettings().then(isAuthorized),
+  requestPermission: () => notifee.requestPermission().then(isAuthorized),
+
+  async showAlert ({ title, body, path, channelName }) {
+    const channelId = await notifee.createChannel({ id: 'alerts', name: channelName, importance: AndroidImportance.HIGH })
+    await notifee.displayNotification({
+      id: path,
+      title: formatText(title),
+      body: formatText(body),
+      data: { path },
+      android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId }
+    })
+  },
+
+  removeAlert: (path) => notifee.cancelDisplayedNotification(path),
+
+  subscribeToPresses (listener) {
+    onPress = listener
+    if (pendingPath) listener(pendingPath)
+    pendingPath = null
+    return () => { onPress = null }
+  }
+}

@@ -1,0 +1,28 @@
+// What the Live Activity, the watch and Android's ongoing notification show. They get finished text, because the
+// widget extension has neither the app's translations nor its theme.
+
+import { formatClockTime } from '#shared/text/format.js'
+
+// ActivityKit refuses more than 4 KB of content. A code point is at most 4 bytes, where a grapheme has no such bound.
+const MAX_CODE_POINT_COUNT = 100
+
+function truncateCodePoints (text) {
+  return [...text].slice(0, MAX_CODE_POINT_COUNT).join('')
+}
+
+export function getLiveContent ({ t, colors, boothName, playingCue, waitingCount, isOnline, updatedAtMs }) {
+  return {
+    heading: playingCue ? t('device.live.nowPlaying') : truncateCodePoints(boothName),
+    title: playingCue ? truncateCodePoints(playingCue.trackTitle ?? playingCue.title) : t('device.live.nothingPlaying'),
+    artist: truncateCodePoints(playingCue?.artist ?? ''),
+    waitingCount,
+    waitingLabel: t('device.live.waiting'),
+    waitingText: t('device.live.waitingCount', { waitingCount }),
+    updatedText: t('device.live.updated', { time: formatClockTime({ timeMs: updatedAtMs }) }),
+    isOffline: !isOnline,
+    channelName: t('device.live.channelName'),
+    backgroundColor: colors.liveBackgroundEnd,
+    textColor: colors.liveText,
+    mutedColor: colors.liveTextMuted
+  }
+}
