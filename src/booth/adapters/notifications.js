@@ -1,9 +1,8 @@
 // Local notifications. A notification's id is the path that it opens.
 
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
+import escapeHtml from 'escape-html'
 import { Platform } from 'react-native'
-
-import { escapeNotificationText } from '#booth/device/android-text.js'
 
 // Without a press action, tapping an Android notification does not open the app.
 export const ANDROID_NOTIFICATION_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
@@ -26,8 +25,9 @@ function isAuthorized ({ authorizationStatus }) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED
 }
 
+// On Android, notifee parses a title and a body as HTML.
 function formatText (text) {
-  return Platform.OS === 'android' ? escapeNotificationText(text) : text
+  return Platform.OS === 'android' ? escapeHtml(text) : text
 }
 
 export const notifications = {

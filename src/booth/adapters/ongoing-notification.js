@@ -2,7 +2,7 @@
 
 import notifee, { AndroidImportance, AndroidVisibility } from '@notifee/react-native'
 
-import { getOngoingNotificationText } from '#booth/device/android-text.js'
+import { getOngoingNotificationText } from '#booth/device/live-content.js'
 
 import { ANDROID_NOTIFICATION_DEFAULTS } from './notifications.js'
 

@@ -1,7 +1,9 @@
 // What the Live Activity, the watch and Android's ongoing notification show. They get finished text, because the
 // widget extension has neither the app's translations nor its theme.
 
-import { formatClockTime } from '#shared/text/format.js'
+import escapeHtml from 'escape-html'
+
+import { formatClockTime, formatDetails } from '#shared/text/format.js'
 
 // ActivityKit refuses more than 4 KB of content. A code point is at most 4 bytes, where a grapheme has no such bound.
 const MAX_CODE_POINT_COUNT = 100
@@ -24,5 +26,13 @@ export function getLiveContent ({ t, colors, boothName, playingCue, waitingCount
     backgroundColor: colors.liveBackgroundEnd,
     textColor: colors.liveText,
     mutedColor: colors.liveTextMuted
+  }
+}
+
+/** Returns the `{ title, body }` of Android's notification, both of which notifee parses as HTML. */
+export function getOngoingNotificationText (content) {
+  return {
+    title: escapeHtml(formatDetails([content.title, content.artist])),
+    body: formatDetails([content.waitingText, content.isOffline && content.updatedText])
   }
 }
