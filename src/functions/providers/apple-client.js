@@ -1,5 +1,6 @@
 // The Apple Music catalog. Its ids and names differ by storefront, so an id always travels with its storefront.
 
+import { getBatches } from '#shared/crate/batches.js'
 import { ERROR_CODES } from '#shared/error-codes.js'
 
 import { albumPageSchema, playlistPageSchema, searchSchema, songPageSchema } from './apple-schemas.js'
@@ -58,9 +59,9 @@ export function createAppleClient ({ getSettings, isBackground }) {
   async function fetchSongAlbumsById ({ storefront, songs }) {
     const albumIds = [...new Set(songs.map((song) => song.appleAlbumId).filter(Boolean))]
     const albumsById = new Map()
-    for (let startIndex = 0; startIndex < albumIds.length; startIndex += ALBUM_IDS_PER_REQUEST) {
-      const ids = albumIds.slice(startIndex, startIndex + ALBUM_IDS_PER_REQUEST).join(',')
-      for (const album of await fetchAlbums({ storefront, searchParams: { ids } })) albumsById.set(album.ids.appleAlbumId, album)
+    for (const batch of getBatches({ values: albumIds, batchSize: ALBUM_IDS_PER_REQUEST })) {
+      const albums = await fetchAlbums({ storefront, searchParams: { ids: batch.join(',') } })
+      for (const album of albums) albumsById.set(album.ids.appleAlbumId, album)
     }
     return albumsById
   }

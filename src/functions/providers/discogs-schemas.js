@@ -4,6 +4,7 @@ import { z } from 'zod'
 
 import { createRowsSchema, optionalTextSchema, yearSchema } from './body-fields.js'
 
+const SITE_URL = 'https://www.discogs.com'
 const TRANSLATION_SEPARATOR = ' = '
 // "Wool (4)" is the fourth artist of that name, and "Beatles*" is a name variation.
 const ARTIST_MARKER_PATTERN = / \(\d+\)|\*(?=$|[ ,])/g
@@ -13,16 +14,11 @@ const PLACEHOLDER_IMAGE_NAME = 'spacer.gif'
 
 const textListSchema = z.array(z.string()).default([])
 
-/** Splits "Tatsuro Yamashita = 山下達郎" into a name and its translations. */
-function parseNames ({ artistText, titleText, artistVariations = [] }) {
-  const [artist, ...artistTranslations] = artistText.replace(ARTIST_MARKER_PATTERN, '').split(TRANSLATION_SEPARATOR)
+/** Splits texts such as "山下達郎* = Tatsuro Yamashita" into a first name and its aliases. */
+function parseNames ({ artistTexts, titleText }) {
+  const [artist, ...artistAliases] = new Set(artistTexts.flatMap((text) => text.replace(ARTIST_MARKER_PATTERN, '').split(TRANSLATION_SEPARATOR)))
   const [title, ...titleAliases] = titleText.split(TRANSLATION_SEPARATOR)
-  return {
-    artist: artist === 'Various' ? 'Various Artists' : artist,
-    title,
-    artistAliases: [...artistTranslations, ...artistVariations],
-    titleAliases
-  }
+  return { artist: artist === 'Various' ? 'Various Artists' : artist, title, artistAliases, titleAliases }
 }
 
 function formatArtistCredit (artists) {
@@ -30,6 +26,12 @@ function formatArtistCredit (artists) {
     if (artistIndex === artists.length - 1) return name
     return join && join !== ',' ? `${name} ${join} ` : `${name}, `
   }).join('')
+}
+
+/** Returns the credit as the sleeve prints it (`anv` is a name variation), then as Discogs files it. */
+function getArtistCredits (artists) {
+  const printedArtists = artists.map(({ name, anv, join }) => ({ name: anv ?? name, join }))
+  return [printedArtists, artists].map(formatArtistCredit)
 }
 
 function parseDurationSec (text) {
@@ -63,11 +65,7 @@ export const releaseSchema = z.object({
 }).transform((release) => ({
   provider: 'discogs',
   ids: { discogsId: release.id },
-  ...parseNames({
-    artistText: formatArtistCredit(release.artists),
-    titleText: release.title,
-    artistVariations: release.artists.map((artist) => artist.anv).filter(Boolean)
-  }),
+  ...parseNames({ artistTexts: getArtistCredits(release.artists), titleText: release.title }),
   year: release.year,
   genre: release.genres[0] ?? null,
   coverUrl: (release.images.find((image) => image.type === 'primary') ?? release.images[0])?.uri ?? null,
@@ -83,15 +81,17 @@ const searchRowSchema = z.object({
   year: yearSchema,
   format: textListSchema,
   barcode: textListSchema,
-  cover_image: optionalTextSchema
+  cover_image: optionalTextSchema,
+  uri: optionalTextSchema
 }).transform((row) => {
   const [artistText, ...titleParts] = row.title.split(' - ')
   return {
     provider: 'discogs',
     ids: { discogsId: row.id },
-    ...parseNames({ artistText, titleText: titleParts.join(' - ') }),
+    ...parseNames({ artistTexts: [artistText], titleText: titleParts.join(' - ') }),
     year: row.year,
     coverUrl: row.cover_image?.endsWith(PLACEHOLDER_IMAGE_NAME) ? null : row.cover_image,
+    url: row.uri && `${SITE_URL}${row.uri}`,
     isSingle: row.format.includes('Single') || row.format.includes('7"'),
     isVinyl: row.format.includes('Vinyl'),
     barcodes: row.barcode

@@ -1,0 +1,15 @@
+// The inputs of the catalog lookups.
+
+import { z } from 'zod'
+
+import { TEXT_LIMITS } from '#shared/text/text-limits.js'
+
+import { createTextSchema } from './fields.js'
+import { recordFieldsSchema } from './record.js'
+
+export const catalogSearchSchema = z.object({ text: createTextSchema(TEXT_LIMITS.recordText) })
+
+/** Identifies an album by its barcode or by a provider's id. */
+export const albumQuerySchema = recordFieldsSchema
+  .pick({ barcode: true, appleAlbumId: true, appleStorefront: true, deezerAlbumId: true, discogsId: true })
+  .refine((query) => query.barcode ?? query.appleAlbumId ?? query.deezerAlbumId ?? query.discogsId, 'query has no barcode and no album id')
