@@ -4,6 +4,7 @@ import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
 export const MAX_CSV_BYTES = 5 * 1024 * 1024
 export const MAX_CSV_ROW_COUNT = 20_000
+export const MAX_CSV_COLUMN_COUNT = 100
 
 export const REQUIRED_CSV_FIELDS = ['artist', 'title']
 export const CSV_FIELDS = [...REQUIRED_CSV_FIELDS, 'year', 'genre', 'bpm', 'shelfLocation', 'barcode', 'discogsId']
