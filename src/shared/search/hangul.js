@@ -25,7 +25,7 @@ export function getHangulInitials (text) {
   return text.replace(VOWELS_AND_FINALS_PATTERN, '')
 }
 
-/** Returns what else word can mean while it is typed: 유잫 is 유재ㅎ, and 유ㅈㅎ is the initials ㅇㅈㅎ. */
+/** Returns what else word can mean while it is typed: 유쟇 is 유재ㅎ, and 유ㅈㅎ is the initials ㅇㅈㅎ. */
 export function getHangulAlternatives (word) {
   if (ADJACENT_INITIALS_PATTERN.test(word)) return [getHangulInitials(word)]
   const finalIndex = FINALS.indexOf(word.slice(-1))

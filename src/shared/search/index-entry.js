@@ -19,13 +19,3 @@ export function getIndexEntry (record) {
   if (!entriesByRecord.has(record)) entriesByRecord.set(record, createIndexEntry(record))
   return entriesByRecord.get(record)
 }
-
-/** Returns the entries that contain at least one of fragments. The loop is indexed because it is the hottest in a search. */
-export function filterEntries ({ entries, fragments }) {
-  return entries.filter(({ names, tracks }) => {
-    for (let index = 0; index < fragments.length; index++) {
-      if (tracks.compact.includes(fragments[index]) || names.compact.includes(fragments[index])) return true
-    }
-    return false
-  })
-}

@@ -9,12 +9,16 @@ const WHOLE_WORD_BONUS = 3
 const WHOLE_LINE_SCORE = 12
 const ALTERNATIVE_PENALTY = 1
 
+// Only the first word that starts with the spelling is examined, which saves two more scans of the text.
 function getPositionScore ({ spaced, compact }, spelling) {
-  const isWordStart = spaced.includes(spelling.wordStart)
-  const isLineStart = compact.includes(spelling.lineStart)
-  if (!isWordStart && !isLineStart) return spelling.mustStartWord ? 0 : INFIX_SCORE
-  if (isLineStart && compact.includes(spelling.wholeLine)) return WHOLE_LINE_SCORE
-  return (isLineStart ? LINE_START_SCORE : WORD_START_SCORE) + (spaced.includes(spelling.wholeWord) ? WHOLE_WORD_BONUS : 0)
+  if (spelling.canSpanWords && compact.includes(spelling.wholeLine)) return WHOLE_LINE_SCORE
+  const index = spaced.indexOf(spelling.wordStart)
+  if (index !== -1) {
+    const startScore = spaced[index - 1] === '\n' ? LINE_START_SCORE : WORD_START_SCORE
+    return spaced[index + spelling.wordStart.length] === ' ' ? startScore + WHOLE_WORD_BONUS : startScore
+  }
+  if (spelling.canSpanWords && compact.includes(spelling.lineStart)) return LINE_START_SCORE
+  return spelling.mustStartWord ? 0 : INFIX_SCORE
 }
 
 /** Scores the first spelling of term that matches. A short spelling matches only at the start of a word. */

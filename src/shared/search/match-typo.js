@@ -5,15 +5,17 @@ const HANGUL_SYLLABLE = '[\\u1100-\\u115f][\\u1160-\\u11ff]*'
 
 // With fewer units than minCount, one edit matches a large part of any crate.
 const UNIT_KINDS = [
-  { source: '[^ \\n]', minCount: 4 },
-  { source: `(?:${ROMAJI_SYLLABLE}|${HANGUL_SYLLABLE}|[^ \\na-z0-9])`, minCount: 3 }
+  { wildcard: '[^ \\n]', minCount: 4 },
+  { wildcard: `(?:${ROMAJI_SYLLABLE}|${HANGUL_SYLLABLE}|[^ \\na-z0-9])`, minCount: 3 }
 ]
+const LONG_WORD_UNIT_COUNT = 7
 const MAX_UNIT_COUNT = 40
+const MAX_UNIT_LENGTH = 5
 
-const PARTIAL_WORD_SCORE = 1
-const WHOLE_WORD_SCORE = 4
+const PARTIAL_MATCH_SCORE = 1
+const WHOLE_MATCH_SCORE = 4
 
-const matchersByTerm = new WeakMap()
+const probesByTerm = new WeakMap()
 
 // Either the first unit is right and the typo is in the rest, or the typo is here and the rest is right.
 // Normalized text has only letters and digits, so units need no escaping.
@@ -25,40 +27,52 @@ function createPatternSource ({ units, wildcard }) {
   return `(?:${laterTypo}|(?:${wildcard}(?:${first})?)?${rest.join('')}|${swappedUnits})`
 }
 
-// One typo leaves one half of the units intact, unless it swaps the two in the middle.
+// One typo leaves one half of the units intact, unless it swaps the two in the middle. A long word can spare its
+// middle unit, which covers that swap without a third fragment to scan for.
 function getFragments (units) {
-  const middle = Math.ceil(units.length / 2)
+  const middle = Math.floor(units.length / 2)
   const swappedUnits = [...units.slice(0, middle - 1), units[middle], units[middle - 1], ...units.slice(middle + 1)]
-  return [units.slice(0, middle), units.slice(middle), swappedUnits].map((fragment) => fragment.join(''))
+  const laterFragments = units.length >= LONG_WORD_UNIT_COUNT ? [units.slice(middle + 1)] : [units.slice(middle), swappedUnits]
+  return [units.slice(0, middle), ...laterFragments].map((fragment) => fragment.join(''))
 }
 
-function createMatchers ({ text, mustStartWord }) {
-  return UNIT_KINDS.flatMap(({ source: wildcard, minCount }) => {
-    const units = text.match(new RegExp(wildcard, 'g')) ?? []
-    if (units.join('') !== text || units.length < minCount || units.length > MAX_UNIT_COUNT) return []
-    const source = createPatternSource({ units, wildcard })
+// With no JIT a pattern is far slower than indexOf, so it runs only on the text around each fragment.
+function createProbes ({ spelling: { text, mustStartWord }, unitKind: { wildcard, minCount } }) {
+  const units = text.match(new RegExp(wildcard, 'g')) ?? []
+  if (units.join('') !== text || units.length < minCount || units.length > MAX_UNIT_COUNT) return []
+  const source = createPatternSource({ units, wildcard })
+  const pattern = new RegExp(mustStartWord ? ` ${source}` : source)
+  const wholePattern = new RegExp(`\\s${source}\\s`)
+  const maxMatchLength = text.length + MAX_UNIT_LENGTH
+  return getFragments(units).map((fragment) => {
+    const getExcerpt = (scannedText, index) => scannedText.substring(index + fragment.length - maxMatchLength, index + maxMatchLength)
     return {
-      fragments: getFragments(units),
       form: mustStartWord ? 'spaced' : 'compact',
-      pattern: new RegExp(mustStartWord ? ` ${source}` : source),
-      wholeWordPattern: new RegExp(` ${source} `)
+      fragment,
+      isMatchAt: (scannedText, index) => pattern.test(getExcerpt(scannedText, index)),
+      isWholeMatchAt: (scannedText, index) => wholePattern.test(getExcerpt(scannedText, index))
     }
   })
 }
 
-function getMatchers (term) {
-  if (!matchersByTerm.has(term)) matchersByTerm.set(term, term.spellings.flatMap(createMatchers))
-  return matchersByTerm.get(term)
-}
-
-/** Returns strings of which a text contains at least one whenever getTypoScore matches it. */
-export function getTypoFragments (term) {
-  return getMatchers(term).flatMap((matcher) => matcher.fragments)
+/** Returns the probes, as findEntries takes them, that find term with one typo. */
+export function getTypoProbes (term) {
+  if (!probesByTerm.has(term)) {
+    // The word as typed, in Latin letters and as kana. Other spellings are already one change away from it.
+    const spellings = term.spellings.filter(({ text }) => text.toLowerCase() === term.word.toLowerCase())
+    probesByTerm.set(term, spellings.flatMap((spelling) => UNIT_KINDS.flatMap((unitKind) => createProbes({ spelling, unitKind }))))
+  }
+  return probesByTerm.get(term)
 }
 
 export function getTypoScore (searchText, term) {
-  const matcher = getMatchers(term).find(({ fragments, form, pattern }) =>
-    fragments.some((fragment) => searchText.compact.includes(fragment)) && pattern.test(searchText[form]))
-  if (!matcher) return 0
-  return matcher.wholeWordPattern.test(searchText.spaced) ? WHOLE_WORD_SCORE : PARTIAL_WORD_SCORE
+  const probes = getTypoProbes(term)
+  for (let probeIndex = 0; probeIndex < probes.length; probeIndex++) {
+    const { form, fragment, isMatchAt, isWholeMatchAt } = probes[probeIndex]
+    const text = searchText[form]
+    for (let index = text.indexOf(fragment); index !== -1; index = text.indexOf(fragment, index + 1)) {
+      if (isMatchAt(text, index)) return isWholeMatchAt(text, index) ? WHOLE_MATCH_SCORE : PARTIAL_MATCH_SCORE
+    }
+  }
+  return 0
 }

@@ -18,8 +18,8 @@ function createSpelling ({ text, isAlternative }) {
     text,
     isAlternative,
     mustStartWord: (isAlternative ? SHORT_ALTERNATIVE_PATTERN : SHORT_WORD_PATTERN).test(text),
+    canSpanWords: text.length > 1,
     wordStart: ` ${text}`,
-    wholeWord: ` ${text} `,
     lineStart: `\n${text}`,
     wholeLine: `\n${text}\n`
   }

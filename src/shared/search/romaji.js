@@ -6,6 +6,8 @@ import { toRomaji } from 'wanakana'
 const KANA_RUN_PATTERN = /[ぁ-ゖ][ぁ-ゖー]*|[ァ-ヺ][ァ-ヺー]*/g
 const SYLLABLE_PATTERN = /[っッ]*[^っッ][ゃゅょャュョぁぃぅぇぉァィゥェォ]?ー*|[っッ]+/g
 const SYLLABLE_PARTS_PATTERN = /^(.+?)([ぁぃぅぇぉァィゥェォ]?)(ー*)$/
+// A letter or a pair of consonants that romaji does not have.
+const NON_ROMAJI_PATTERN = /[LQX]|C[^CH]|(?!(.)\1|N|.Y|[SC]H|T[SC]|M[BP])[B-DF-HJ-NP-TV-Z]{2}/
 
 // Long vowels, the particle を, and the Kunrei and traditional Hepburn spellings.
 const SIMPLIFIED_SPELLINGS = {
@@ -50,5 +52,5 @@ export function getRomajiAlternatives (word) {
   const kanaSpellings = [romaji, simplifyRomaji(romaji)]
   const isTypedInKana = /[A-Z]/.test(word)
   if (isTypedInKana) return [...kanaSpellings, ...kanaSpellings.map((spelling) => spelling.toLowerCase()), getUnfinishedRomaji(word)]
-  return /[LQX]/.test(romaji) ? [] : kanaSpellings
+  return NON_ROMAJI_PATTERN.test(romaji) ? [] : kanaSpellings
 }

@@ -1,19 +1,23 @@
 // Searches records by artist, title, aliases and track titles, for the booth and the guest page.
 
-import { filterEntries, getIndexEntry } from './index-entry.js'
+import { createCorpus, findEntries } from './corpus.js'
+import { getIndexEntry } from './index-entry.js'
 import { getExactScore, getInfixScore } from './match-term.js'
-import { getTypoFragments, getTypoScore } from './match-typo.js'
+import { getTypoProbes, getTypoScore } from './match-typo.js'
 import { parseQuery } from './parse-query.js'
 
 const NAME_WEIGHT = 3
 const PHRASE_WEIGHT = 4
+
+const INFIX_FALLBACK = { getScore: getInfixScore, maxTermCount: Infinity }
+const TYPO_FALLBACK = { getScore: getTypoScore, maxTermCount: 1 }
 
 /**
  * Indexes each record object once, whichever index it is part of. So a rebuild costs only the changed records, and
  * calling this on small slices of records in idle time makes the later call for all of them immediate.
  */
 export function createSearchIndex ({ records }) {
-  return { records, entries: records.map(getIndexEntry) }
+  return { records, corpus: createCorpus(records.map(getIndexEntry)) }
 }
 
 function getTermScore (entry, term, getScore) {
@@ -49,19 +53,6 @@ function rankEntries ({ entries, terms, phrase, fallback }) {
   return [].concat(...recordsByScore.filter(Boolean).reverse())
 }
 
-function getSpellingTexts (term) {
-  return term.spellings.map((spelling) => spelling.text)
-}
-
-function getExactOrTypoFragments (term) {
-  const fragments = [...new Set([...getTypoFragments(term), ...getSpellingTexts(term)])]
-  return fragments.filter((fragment) => !fragments.some((other) => other !== fragment && fragment.includes(other)))
-}
-
-function getCandidates ({ entries, terms, getFragments }) {
-  return terms.reduce((candidates, term) => filterEntries({ entries: candidates, fragments: getFragments(term) }), entries)
-}
-
 // Some names have no letter at all: the band !!!, the album ÷.
 function searchSymbols ({ records, symbols }) {
   return symbols === '' ? records : records.filter((record) => record.artist.includes(symbols) || record.title.includes(symbols))
@@ -73,15 +64,19 @@ function searchSymbols ({ records, symbols }) {
  * A blank query returns every record.
  */
 export function searchRecords ({ searchIndex, query }) {
-  const { records, entries } = searchIndex
+  const { records, corpus } = searchIndex
   const { terms, phrase } = parseQuery(query)
   if (terms.length === 0) return searchSymbols({ records, symbols: query.trim() })
 
-  const candidates = getCandidates({ entries, terms, getFragments: getSpellingTexts })
-  const exactMatches = rankEntries({ entries: candidates, terms, phrase })
+  const [longestTerm] = terms
+  const entries = findEntries({ corpus, probes: longestTerm.spellings.map(({ text }) => ({ form: 'compact', fragment: text })) })
+  const exactMatches = rankEntries({ entries, terms, phrase })
   if (exactMatches.length > 0) return exactMatches
-  if (candidates.length > 0) return rankEntries({ entries: candidates, terms, fallback: { getScore: getInfixScore, maxTermCount: terms.length } })
 
-  const typoCandidates = getCandidates({ entries, terms, getFragments: getExactOrTypoFragments })
-  return rankEntries({ entries: typoCandidates, terms, fallback: { getScore: getTypoScore, maxTermCount: 1 } })
+  const infixMatches = rankEntries({ entries, terms, fallback: INFIX_FALLBACK })
+  if (infixMatches.length > 0) return infixMatches
+
+  // A typo probe also matches the term as typed, so these entries include those whose typo is in another term.
+  const probes = getTypoProbes(terms.find((term) => getTypoProbes(term).length > 0) ?? longestTerm)
+  return rankEntries({ entries: findEntries({ corpus, probes }), terms, fallback: TYPO_FALLBACK })
 }
