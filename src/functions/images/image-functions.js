@@ -1,2 +1,25 @@
-// SCAFFOLD(shelf)
-export const imageFunctions = { callables: {} }
+import { MAX_UPLOAD_BASE64_LENGTH } from '#shared/images/image-limits.js'
+import { imageUrlSchema, uploadImageSchema } from '#shared/schemas/image.js'
+
+import { deleteExpiredImages, deleteImageByUrl } from './stored-images.js'
+import { uploadImage } from './upload-image.js'
+
+const UPLOAD_FIELD_BYTES = 1000
+
+function removeImage ({ context, caller, input }) {
+  return deleteImageByUrl({ context, boothId: caller.boothId, url: input.url })
+}
+
+export const imageFunctions = {
+  callables: {
+    uploadImage: {
+      access: 'owner',
+      schema: uploadImageSchema,
+      handler: uploadImage,
+      maxPayloadBytes: MAX_UPLOAD_BASE64_LENGTH + UPLOAD_FIELD_BYTES,
+      options: { memory: '1GiB', concurrency: 4 }
+    },
+    removeImage: { access: 'owner', schema: imageUrlSchema, handler: removeImage }
+  },
+  scheduledJobs: [deleteExpiredImages]
+}
