@@ -17,7 +17,7 @@ const TITLE_PATH = 'M0 105h190v44h-190z'
 const ARTIST_PATH = 'M0 181h120v44h-120z'
 
 const COLOR_MARK = `
-  <circle ${DISC} r="262" fill="${disc}"/>
+  <circle ${DISC} r="258" fill="${disc}" stroke="${discGroove}" stroke-width="9"/>
   ${[222, 182, 142].map((radius) => `<circle ${DISC} r="${radius}" fill="none" stroke="${discGroove}" stroke-width="9"/>`).join('')}
   <circle ${DISC} r="76" fill="${accent}"/>
   <circle ${DISC} r="15" fill="${disc}"/>
