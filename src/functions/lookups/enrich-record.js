@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore'
 
 import { fetchDocument, fetchDocuments } from '#functions/common/documents.js'
 import { isProviderError } from '#functions/providers/provider-request.js'
+import { isEmptyField } from '#shared/crate/match-changes.js'
 import { getBoothPath } from '#shared/documents/paths.js'
 
 import { findAlbum } from './find-album.js'
@@ -14,13 +15,9 @@ const RETRY_DELAYS_MS = [1, 10, 60, 6 * 60].map((minutes) => minutes * MINUTE_MS
 
 const IMPORT_COUNTERS_BY_STATUS = { matched: 'matchedLookupCount', unmatched: 'unmatchedLookupCount' }
 
-function isEmptyValue (value) {
-  return value === null || value?.length === 0
-}
-
-function getMatchChanges ({ record, album }) {
+function getLookupChanges ({ record, album }) {
   if (!album) return { enrichmentStatus: 'unmatched' }
-  const missingEntries = Object.entries(album).filter(([name]) => isEmptyValue(record[name]))
+  const missingEntries = Object.entries(album).filter(([name]) => isEmptyField(record[name]))
   return { ...Object.fromEntries(missingEntries), sourceLinks: album.sourceLinks ?? [], enrichmentStatus: 'matched' }
 }
 
@@ -60,7 +57,7 @@ export async function enrichRecord ({ context, boothId, recordId }) {
     const record = await fetchDocument(transaction, recordRef)
     if (record?.enrichmentStatus !== 'pending' || record.recordKey !== queriedRecord.recordKey) return
 
-    const changes = hasFailed ? getRetryChanges({ record, nowMs: context.getNowMs() }) : getMatchChanges({ record, album })
+    const changes = hasFailed ? getRetryChanges({ record, nowMs: context.getNowMs() }) : getLookupChanges({ record, album })
     transaction.update(recordRef, { lookupRetry: FieldValue.delete(), ...changes, updatedAt: FieldValue.serverTimestamp() })
     const counterName = IMPORT_COUNTERS_BY_STATUS[changes.enrichmentStatus]
     if (counterName && importSnapshot?.exists) transaction.update(importRef, { [counterName]: FieldValue.increment(1) })

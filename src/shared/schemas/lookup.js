@@ -7,7 +7,7 @@ import { TEXT_LIMITS } from '#shared/text/text-limits.js'
 import { createTextSchema } from './fields.js'
 import { recordFieldsSchema } from './record.js'
 
-export const catalogSearchSchema = z.object({ text: createTextSchema(TEXT_LIMITS.recordText) })
+export const catalogSearchSchema = z.object({ text: createTextSchema(TEXT_LIMITS.recordText), isDiscogsOnly: z.boolean().default(false) })
 
 /** Identifies an album by its barcode or by a provider's id. */
 export const albumQuerySchema = recordFieldsSchema
