@@ -3,6 +3,8 @@
 import { boothFunctions } from './booths/booth-functions.js'
 import { crateFunctions } from './crate/crate-functions.js'
 import { cueFunctions } from './cues/cue-functions.js'
+import { guestFunctions } from './guests/guest-functions.js'
+import { heartFunctions } from './hearts/heart-functions.js'
 import { imageFunctions } from './images/image-functions.js'
 import { importFunctions } from './imports/import-functions.js'
 import { lookupFunctions } from './lookups/lookup-functions.js'
@@ -11,8 +13,8 @@ import { sessionFunctions } from './sessions/session-functions.js'
 import { staffFunctions } from './staff/staff-functions.js'
 
 const SUBJECTS = [
-  boothFunctions, crateFunctions, cueFunctions, imageFunctions, importFunctions, lookupFunctions, planFunctions,
-  sessionFunctions, staffFunctions
+  boothFunctions, crateFunctions, cueFunctions, guestFunctions, heartFunctions, imageFunctions, importFunctions,
+  lookupFunctions, planFunctions, sessionFunctions, staffFunctions
 ]
 
 /** By function name: `{ access, schema, handler({ context, caller, input }), options?, maxPayloadBytes? }`. */
