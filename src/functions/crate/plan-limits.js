@@ -1,5 +1,6 @@
 // Enforces the plan's limits on `records` and `sets`. Counts come from queries, so no counter can drift.
 
+import { fetchDocumentCount } from '#functions/common/document-count.js'
 import { fetchDocument } from '#functions/common/documents.js'
 import { createReadOnlyError, getCreationField, getMaxDocumentCount } from '#shared/crate/plan-rules.js'
 import { getBoothPath } from '#shared/documents/paths.js'
@@ -11,9 +12,8 @@ export function createLiveQuery ({ context, boothId, collectionName }) {
   return context.firestore.collection(getBoothPath(boothId, collectionName)).where('isDeleted', '==', false)
 }
 
-async function fetchLiveCount (collection) {
-  const snapshot = await createLiveQuery(collection).count().get()
-  return snapshot.data().count
+function fetchLiveCount (collection) {
+  return fetchDocumentCount(createLiveQuery(collection))
 }
 
 /** Returns `{ maxCount, remainingCount }`: the plan's limit, and how many more documents fit under it. */

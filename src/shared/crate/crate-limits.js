@@ -2,8 +2,10 @@
 
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
+export const BPM_RANGE = { min: 20, max: 400 }
 export const MAX_TRACK_COUNT = 200
 export const MAX_ALIAS_COUNT = 20
+export const MAX_RECORD_BYTES = 80_000
 export const MAX_SET_RECORD_COUNT = 5000
 
 /** The records that one edit may name. The phone splits a larger selection into several edits. */

@@ -3,7 +3,7 @@
 import { z } from 'zod'
 
 import { parseBarcode } from '#shared/crate/barcode.js'
-import { MAX_ALIAS_COUNT, MAX_TRACK_COUNT } from '#shared/crate/crate-limits.js'
+import { BPM_RANGE, MAX_ALIAS_COUNT, MAX_TRACK_COUNT } from '#shared/crate/crate-limits.js'
 import { TEXT_LIMITS } from '#shared/text/text-limits.js'
 
 import { createNullableTextSchema, createTextSchema } from './fields.js'
@@ -41,7 +41,7 @@ const optionalFieldsSchema = z.object({
   appleAlbumId: z.string().regex(/^\w[\w.-]{0,63}$/).nullable(),
   appleStorefront: z.string().regex(/^[a-z]{2}$/).nullable(),
   sourceLinks: z.array(z.object({ provider: z.enum(['apple', 'deezer', 'discogs']), url: webUrlSchema })).max(3),
-  bpm: z.number().min(20).max(400).nullable(),
+  bpm: z.number().min(BPM_RANGE.min).max(BPM_RANGE.max).nullable(),
   tracks: tracksSchema,
   aliases: z.array(recordTextSchema).max(MAX_ALIAS_COUNT),
   shelfLocation: createNullableTextSchema(TEXT_LIMITS.shelfLocation),
