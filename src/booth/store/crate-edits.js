@@ -11,14 +11,13 @@ import { createLimitError, createReadOnlyError } from '#shared/crate/plan-rules.
 import { createDuplicateError, DUPLICATE_FIELDS, getRecordKey } from '#shared/crate/record-key.js'
 
 import {
-  selectMaxDocumentCount, selectReadOnlyRecordIds, selectReadOnlySetIds, selectRecordById, selectRecords, selectSetById,
-  selectSets
+  selectIsAtLimit, selectMaxDocumentCount, selectReadOnlyRecordIds, selectReadOnlySetIds, selectRecordById, selectRecords,
+  selectSetById
 } from './crate.js'
 import { enqueueEdit } from './edit-queue-thunks.js'
 
-function assertUnderLimit ({ state, collectionName, documents }) {
-  const maxCount = selectMaxDocumentCount(state, collectionName)
-  if (documents.length >= maxCount) throw createLimitError({ collectionName, maxCount })
+function assertUnderLimit ({ state, collectionName }) {
+  if (selectIsAtLimit(state, collectionName)) throw createLimitError({ collectionName, maxCount: selectMaxDocumentCount(state, collectionName) })
 }
 
 function assertNoDuplicate ({ records, fields }) {
@@ -46,9 +45,8 @@ function enqueueBatchedEdits ({ type, input }) {
 /** Resolves to the id of the new record. */
 export function addRecord ({ fields }) {
   return async (dispatch, getState) => {
-    const records = selectRecords(getState())
-    assertNoDuplicate({ records, fields })
-    assertUnderLimit({ state: getState(), collectionName: 'records', documents: records })
+    assertNoDuplicate({ records: selectRecords(getState()), fields })
+    assertUnderLimit({ state: getState(), collectionName: 'records' })
 
     const recordId = nanoid()
     await dispatch(enqueueEdit({ type: 'addRecord', input: { recordId, fields }, subject: fields.title }))
@@ -76,7 +74,7 @@ export function deleteRecords ({ recordIds }) {
 /** Resolves to the id of the new set. */
 export function createSet ({ name, recordIds = [] }) {
   return async (dispatch, getState) => {
-    assertUnderLimit({ state: getState(), collectionName: 'sets', documents: selectSets(getState()) })
+    assertUnderLimit({ state: getState(), collectionName: 'sets' })
     assertSetSize(recordIds)
 
     const setId = nanoid()
