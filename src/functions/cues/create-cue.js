@@ -60,8 +60,11 @@ export function createCue ({ context, caller, input }) {
     if (!sessionId) return SESSION_REQUIRED
 
     assertBelowCap({ booth, cueCountSession })
-    if (booth.isNoRepeatsEnabled) await assertRecordNotPlayed({ scope, sessionId, recordId })
-    await assertRecordNotWaiting({ scope, sessionId, recordId })
+    // A record with no cue in this session is neither waiting nor played. That saves most cues a round trip.
+    if (recordStats?.lastCuedSessionId === sessionId) {
+      await assertRecordNotWaiting({ scope, sessionId, recordId })
+      if (booth.isNoRepeatsEnabled) await assertRecordNotPlayed({ scope, sessionId, recordId })
+    }
     assertQueueNotFull(waitingCount)
 
     const priorCueCount = recordStats?.cueCount ?? 0
@@ -69,6 +72,6 @@ export function createCue ({ context, caller, input }) {
     transaction.create(cueRef, cue)
     writeQueueEntry({ scope, cue: { ...cue, id: cueId } })
     transaction.set(guestRef, { ...guest, sessionId, cueCountSession: cueCountSession + 1, cueCount: guest.cueCount + 1 })
-    transaction.set(recordStatsRef, { cueCount: priorCueCount + 1 })
+    transaction.set(recordStatsRef, { cueCount: priorCueCount + 1, lastCuedSessionId: sessionId })
   })
 }

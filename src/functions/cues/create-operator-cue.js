@@ -35,6 +35,8 @@ export function createOperatorCue ({ context, caller, input }) {
     if (!booth.activeSessionId) return SESSION_REQUIRED
 
     const cue = createCueDocument({ booth, record, track, nowMs })
-    return shouldPlayNow ? createPlayingCue({ scope, cueRef, cue }) : createWaitingCue({ scope, cueRef, cue })
+    if (shouldPlayNow) await createPlayingCue({ scope, cueRef, cue })
+    else await createWaitingCue({ scope, cueRef, cue })
+    transaction.set(refs.recordStats.doc(recordId), { lastCuedSessionId: cue.sessionId }, { merge: true })
   })
 }

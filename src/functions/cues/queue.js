@@ -11,14 +11,24 @@ import { getPublicCue } from './cue-document.js'
 
 export const MAX_WAITING_CUE_COUNT = 300
 
+const pendingCountsByBoothId = new Map()
+
 /** Only the active session has waiting cues, so the query needs no session id. */
 export function getWaitingCuesQuery (refs) {
   return refs.cues.where('status', '==', 'waiting')
 }
 
-/** Reads outside any transaction, where the query would lock out every other cue. A burst can overshoot the limit. */
+/**
+ * Counts outside any transaction, where the query would lock out every other cue. Concurrent callers share one query,
+ * and a burst can overshoot the limit by the number of cues in flight.
+ */
 export function fetchWaitingCount (refs) {
-  return fetchDocumentCount(getWaitingCuesQuery(refs))
+  const boothId = refs.booth.id
+  if (!pendingCountsByBoothId.has(boothId)) {
+    const pendingCount = fetchDocumentCount(getWaitingCuesQuery(refs)).finally(() => pendingCountsByBoothId.delete(boothId))
+    pendingCountsByBoothId.set(boothId, pendingCount)
+  }
+  return pendingCountsByBoothId.get(boothId)
 }
 
 export function assertQueueNotFull (waitingCount) {
@@ -45,7 +55,7 @@ export async function assertRecordNotWaiting ({ scope, sessionId, recordId }) {
 }
 
 export function writeQueueEntry ({ scope, cue }) {
-  scope.transaction.set(scope.refs.getQueueEntry(cue), { ...getPublicCue(cue), order: cue.order })
+  scope.transaction.create(scope.refs.getQueueEntry(cue), { ...getPublicCue(cue), order: cue.order })
 }
 
 /** Ends a waiting cue without playing it, which frees its record and one cue of its guest's cap. */
