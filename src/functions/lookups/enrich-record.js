@@ -41,7 +41,7 @@ export function isLookupDue ({ record, nowMs }) {
 }
 
 /** Does nothing unless the record is pending. After a provider fault it stays pending, with a `lookupRetry`. */
-export async function enrichRecord ({ context, boothId, recordId }) {
+export async function applyRecordLookup ({ context, boothId, recordId }) {
   const { firestore } = context
   const recordRef = firestore.doc(getBoothPath(boothId, 'records', recordId))
   const [booth, queriedRecord] = await fetchDocuments(firestore, [firestore.doc(getBoothPath(boothId)), recordRef])
@@ -62,4 +62,9 @@ export async function enrichRecord ({ context, boothId, recordId }) {
     const counterName = IMPORT_COUNTERS_BY_STATUS[changes.enrichmentStatus]
     if (counterName && importSnapshot?.exists) transaction.update(importRef, { [counterName]: FieldValue.increment(1) })
   })
+}
+
+/** Looks up a record that its owner has just saved. Past the booth's rate limit, the worker does it later instead. */
+export async function enrichRecord ({ context, boothId, recordId }) {
+  if (await tryConsumeLookup({ context, boothId })) await applyRecordLookup({ context, boothId, recordId })
 }

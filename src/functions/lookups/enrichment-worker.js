@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto'
 
 import * as logger from 'firebase-functions/logger'
 
-import { enrichRecord, isLookupDue } from './enrich-record.js'
+import { applyRecordLookup, isLookupDue } from './enrich-record.js'
 import { generatePendingBatches } from './pending-batches.js'
 import { acquireLease, fetchLastBoothId, releaseLease } from './worker-lease.js'
 
@@ -15,7 +15,7 @@ const MAX_RUN_DURATION_MS = 270_000
 function enrichBatch ({ context, boothId, records }) {
   const backgroundContext = { ...context, providers: context.providers.background }
   return Promise.all(records.map(({ id: recordId }) => (
-    enrichRecord({ context: backgroundContext, boothId, recordId }).catch((error) => {
+    applyRecordLookup({ context: backgroundContext, boothId, recordId }).catch((error) => {
       logger.error(`lookup failed for boothId=${boothId} recordId=${recordId}`, error)
     })
   )))

@@ -1,6 +1,6 @@
 // Decides which search results are the album or song that was asked for. No match is better than a wrong one.
 
-import { getArtistSimilarity, getTitleSimilarity } from './name-similarity.js'
+import { getArtistSimilarity, getTitleSimilarity, hasCommonWord } from './name-similarity.js'
 
 /** Allows one typo in six letters: "Rumors" is "Rumours", but "Blue" is not "Blues". */
 export const MIN_SIMILARITY = 0.81
@@ -46,7 +46,9 @@ export function getRankedMatches ({ query, candidates }) {
     .map(({ candidate }) => candidate)
 }
 
-/** Returns whether album, which was found by barcode, has a title that query rules out. */
-export function isContradictedByTitle ({ query, album }) {
-  return Boolean(query.title) && isSameScript(query.title, album.title) && getTitleScore(query, album) < MIN_SIMILARITY / 2
+/** A barcode outweighs loosely typed names, but not names that have nothing in common with its album's. */
+export function isContradictedByNames ({ query, album }) {
+  if (!query.title || !isSameScript(query.title, album.title)) return false
+  const [queryNames, albumNames] = [query, album].map(({ artist, title }) => `${artist} ${title}`)
+  return !hasCommonWord(queryNames, albumNames)
 }

@@ -15,10 +15,12 @@ const TITLE_NOTE_PATTERN = /\s*[([（][^()[\]（）]*[)\]）]|\s+-\s+[^-()[\]]*$
 const CREDIT_SEPARATOR_PATTERN = /\s*[,&/;]\s*|\s+(?:and|with|feat\.?|featuring)\s+/i
 const ENSEMBLE_PATTERN = /\s+(trio|quartet|quintet|sextet|septet|orchestra|ensemble|group|band|experience)$/i
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x']
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten']
+const OPTIONAL_WORDS = ['a', 'an', 'and', 'of', 'the']
 const CANONICAL_WORDS = new Map([
   ['volume', 'vol'],
   ['pt', 'part'],
-  ...ROMAN_NUMERALS.map((numeral, numeralIndex) => [numeral, String(numeralIndex + 1)])
+  ...[ROMAN_NUMERALS, NUMBER_WORDS].flatMap((words) => words.map((word, wordIndex) => [word, String(wordIndex + 1)]))
 ])
 
 const OTHER_EDITION_SIMILARITY = 0.98
@@ -35,16 +37,35 @@ function getWords (name) {
   return words?.map((word) => CANONICAL_WORDS.get(word) ?? word) ?? [name]
 }
 
+/** A typo is one wrong, missing or extra letter, or letters in the wrong order. */
+function isTypo (firstWord, secondWord) {
+  return distance(firstWord, secondWord) <= 1 || [...firstWord].sort().join('') === [...secondWord].sort().join('')
+}
+
+function hasOwnWord ({ words, otherWords }) {
+  const otherKey = otherWords.join('')
+  return words.some((word) => !OPTIONAL_WORDS.includes(word) && !otherKey.includes(word) && !otherWords.some((otherWord) => isTypo(word, otherWord)))
+}
+
 function getTextSimilarity (firstText, secondText) {
-  const [firstKey, secondKey] = [firstText, secondText].map((text) => getWords(text).join(''))
+  const [firstWords, secondWords] = [firstText, secondText].map(getWords)
+  const [firstKey, secondKey] = [firstWords.join(''), secondWords.join('')]
   if (firstKey === secondKey) return 1
-  // "Led Zeppelin II" and "Led Zeppelin III" are one letter apart, and that letter is no typo.
-  if (firstKey.replace(/\D/g, '') !== secondKey.replace(/\D/g, '')) return 0
+
+  // Edit distance alone would confuse "Led Zeppelin II" with "III", and "Cookin' with the Quintet" with "Workin'".
+  const hasOtherNumber = firstKey.replace(/\D/g, '') !== secondKey.replace(/\D/g, '')
+  const hasOtherWord = hasOwnWord({ words: firstWords, otherWords: secondWords }) || hasOwnWord({ words: secondWords, otherWords: firstWords })
+  if (hasOtherNumber || hasOtherWord) return 0
   return 1 - distance(firstKey, secondKey) / Math.max(firstKey.length, secondKey.length)
 }
 
+/** Returns whether two names have any word in common, which is far less than a match. */
+export function hasCommonWord (firstText, secondText) {
+  const secondWords = getWords(secondText)
+  return getWords(firstText).some((word) => !OPTIONAL_WORDS.includes(word) && secondWords.includes(word))
+}
+
 export function getTitleSimilarity (firstTitle, secondTitle) {
-  if (RECORDING_WORD_PATTERN.test(firstTitle) !== RECORDING_WORD_PATTERN.test(secondTitle)) return 0
   return Math.max(
     getTextSimilarity(firstTitle, secondTitle),
     getTextSimilarity(removeEditionNotes(firstTitle), removeEditionNotes(secondTitle)) * OTHER_EDITION_SIMILARITY

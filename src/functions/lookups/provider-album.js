@@ -1,6 +1,6 @@
 // Finds one provider's album for a query: by its id, else by barcode, else by artist and title.
 
-import { getRankedMatches, isContradictedByTitle } from './match-score.js'
+import { getRankedMatches, isContradictedByNames } from './match-score.js'
 import { getBarcodeStorefront, INTERNATIONAL_STOREFRONT, searchStorefronts } from './storefronts.js'
 
 const ID_FIELDS_BY_PROVIDER = { apple: 'appleAlbumId', deezer: 'deezerAlbumId', discogs: 'discogsId' }
@@ -13,7 +13,7 @@ function findById ({ client, provider, query }) {
 async function findByBarcode ({ client, query }) {
   if (!query.barcode) return null
   const album = await client.fetchAlbumByBarcode({ barcode: query.barcode, storefront: getBarcodeStorefront(query.barcode) })
-  return album && !isContradictedByTitle({ query, album }) ? album : null
+  return album && !isContradictedByNames({ query, album }) ? album : null
 }
 
 async function findByName ({ client, provider, booth, query }) {

@@ -2,6 +2,11 @@ export default {
   undo: 'Undo',
   trackCount_one: '{{count, number}} track',
   trackCount_other: '{{count, number}} tracks',
+  sources: {
+    apple: 'Apple Music',
+    deezer: 'Deezer',
+    discogs: 'Data provided by Discogs'
+  },
   typeIn: {
     title: 'Type in',
     artist: 'Artist',
@@ -31,11 +36,6 @@ export default {
     catalog: 'Where to search',
     allCatalogs: 'All',
     discogsOnly: 'Vinyl on Discogs',
-    from: {
-      apple: 'From Apple Music',
-      deezer: 'From Deezer',
-      discogs: 'Data provided by Discogs.'
-    },
     addAlbum: 'Add {{title}} by {{artist}}',
     added: 'Added {{title}}.',
     inCrate: 'In crate',

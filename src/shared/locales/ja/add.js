@@ -1,6 +1,11 @@
 export default {
   undo: '取り消す',
   trackCount_other: '{{count, number}}曲',
+  sources: {
+    apple: 'Apple Music',
+    deezer: 'Deezer',
+    discogs: 'Data provided by Discogs'
+  },
   typeIn: {
     title: '手入力',
     artist: 'アーティスト',
@@ -30,11 +35,6 @@ export default {
     catalog: '検索範囲',
     allCatalogs: 'すべて',
     discogsOnly: 'Discogsのレコード',
-    from: {
-      apple: 'Apple Music より',
-      deezer: 'Deezer より',
-      discogs: 'Data provided by Discogs.'
-    },
     addAlbum: '{{artist}}の「{{title}}」を追加',
     added: '「{{title}}」を追加しました。',
     inCrate: '追加済み',

@@ -1,6 +1,11 @@
 export default {
   undo: '실행 취소',
   trackCount_other: '{{count, number}}곡',
+  sources: {
+    apple: 'Apple Music',
+    deezer: 'Deezer',
+    discogs: 'Data provided by Discogs'
+  },
   typeIn: {
     title: '직접 입력',
     artist: '아티스트',
@@ -30,11 +35,6 @@ export default {
     catalog: '검색 범위',
     allCatalogs: '전체',
     discogsOnly: 'Discogs의 LP',
-    from: {
-      apple: 'Apple Music 제공',
-      deezer: 'Deezer 제공',
-      discogs: 'Data provided by Discogs.'
-    },
     addAlbum: '{{artist}}의 {{title}} 추가',
     added: '‘{{title}}’ 음반을 추가했어요.',
     inCrate: '보유 중',

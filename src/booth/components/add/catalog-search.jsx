@@ -1,0 +1,92 @@
+// A search of the catalogs in all its states. Adding a record and choosing a match differ only in their rows.
+
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { AppText } from '#booth/components/common/app-text.jsx'
+import { Button } from '#booth/components/common/button.jsx'
+import { ChipGroup } from '#booth/components/common/chip.jsx'
+import { EmptyState } from '#booth/components/common/empty-state.jsx'
+import { SearchField } from '#booth/components/common/search-field.jsx'
+import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
+import { useDebouncedValue } from '#booth/hooks/use-debounced-value.js'
+import { getErrorText } from '#booth/i18n/error-text.js'
+import { useSearchCatalogQuery } from '#booth/store/catalog.js'
+import { selectIsOnline } from '#booth/store/connection.js'
+import { TEXT_LIMITS } from '#shared/text/text-limits.js'
+import { normalizeUserText, truncateText } from '#shared/text/user-text.js'
+import { SPACE } from '#shared/theme/tokens.js'
+
+const SEARCH_DELAY_MS = 400
+
+function getAlbumProvider (album) {
+  if (album.appleAlbumId) return 'apple'
+  return album.deezerAlbumId ? 'deezer' : 'discogs'
+}
+
+function useCatalogSearch ({ text, isDiscogsOnly }) {
+  const isOnline = useSelector(selectIsOnline)
+  const searchText = useDebouncedValue(text, SEARCH_DELAY_MS)
+  const query = useSearchCatalogQuery({ text: searchText, isDiscogsOnly }, { skip: !isOnline || !text || !searchText })
+  const isLoading = query.isFetching || text !== searchText
+  return { albums: query.currentData?.albums ?? [], error: query.error, refetch: query.refetch, isLoading, isOnline, hasText: Boolean(text) }
+}
+
+function SearchPlaceholder ({ search, fallbackAction }) {
+  const { t } = useTranslation()
+  if (!search.isOnline) return <EmptyState icon='wifi-off' title={t('add.search.offline.title')} text={t('add.search.offline.text')}>{fallbackAction}</EmptyState>
+  if (!search.hasText) return <EmptyState icon='album' title={t('add.search.start.title')} text={t('add.search.start.text')} />
+  if (search.isLoading) return <SkeletonRows />
+  if (!search.error) return <EmptyState icon='magnify-close' title={t('add.search.empty.title')} text={t('add.search.empty.text')}>{fallbackAction}</EmptyState>
+  return (
+    <EmptyState icon='alert-circle-outline' title={t('add.search.failed')} text={getErrorText({ t, error: search.error })}>
+      <Button variant='primary' label={t('common.retry')} onPress={() => search.refetch()} />
+    </EmptyState>
+  )
+}
+
+/** renderAlbum(album) returns a result's row. fallbackAction is the button offered when a search cannot help. */
+export function CatalogSearch ({ initialText = '', fallbackAction, renderAlbum }) {
+  const { t } = useTranslation()
+  const [inputText, setInputText] = useState(initialText)
+  const [isDiscogsOnly, setIsDiscogsOnly] = useState(false)
+  const search = useCatalogSearch({ text: truncateText({ text: normalizeUserText(inputText), maxLength: TEXT_LIMITS.recordText }), isDiscogsOnly })
+  const providers = search.albums.map(getAlbumProvider)
+  const catalogOptions = [{ value: false, label: t('add.search.allCatalogs') }, { value: true, label: t('add.search.discogsOnly') }]
+
+  function renderResult ({ item: album, index }) {
+    const isFirstOfProvider = providers[index] !== providers[index - 1]
+    return (
+      <>
+        {isFirstOfProvider && <AppText variant='label' color='textMuted' role='heading' style={styles.provider}>{t(`add.sources.${providers[index]}`)}</AppText>}
+        {renderAlbum(album)}
+      </>
+    )
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField label={t('add.search.field')} value={inputText} autoFocus={!initialText} onChangeText={setInputText} />
+        <ChipGroup label={t('add.search.catalog')} isLabelHidden options={catalogOptions} value={isDiscogsOnly} onChange={setIsDiscogsOnly} />
+      </View>
+      <FlatList
+        data={search.albums}
+        renderItem={renderResult}
+        keyExtractor={(album) => [album.appleAlbumId, album.deezerAlbumId, album.discogsId].join()}
+        ListEmptyComponent={<SearchPlaceholder search={search} fallbackAction={fallbackAction} />}
+        contentContainerStyle={styles.results}
+        keyboardShouldPersistTaps='handled'
+        keyboardDismissMode='on-drag'
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  results: { flexGrow: 1 },
+  provider: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md }
+})

@@ -1,0 +1,21 @@
+// Catalog searches and lookups, cached so that repeating one costs no provider quota.
+
+import { getErrorCode } from '#shared/error-codes.js'
+
+import { liveDataApi } from './live-data.js'
+
+function defineCallableEndpoint (build, functionName) {
+  return build.query({
+    queryFn: (input, { extra }) => extra.backend.callFunction(functionName, input).then(
+      (data) => ({ data }),
+      (error) => ({ error: { details: { code: getErrorCode(error) } } })
+    )
+  })
+}
+
+export const { useSearchCatalogQuery, useLookUpAlbumQuery } = liveDataApi.injectEndpoints({
+  endpoints: (build) => ({
+    searchCatalog: defineCallableEndpoint(build, 'searchCatalog'),
+    lookUpAlbum: defineCallableEndpoint(build, 'lookUpAlbum')
+  })
+})
