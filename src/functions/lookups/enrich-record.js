@@ -8,6 +8,7 @@ import { isEmptyField } from '#shared/crate/match-changes.js'
 import { getBoothPath } from '#shared/documents/paths.js'
 
 import { findAlbum } from './find-album.js'
+import { tryConsumeLookup } from './lookup-rate-limit.js'
 
 const MINUTE_MS = 60_000
 // The delays after each lookup that a provider fault left undecided. After the last, the record stays as it was typed.

@@ -43,7 +43,10 @@ const songSchema = z.object({
   previewUrl: attributes.previews[0]?.url ?? null
 }))
 
-export const songPageSchema = createPageSchema(songSchema)
+// A music video, or a song that the storefront does not sell, which has no attributes.
+const skippedTrackSchema = z.object({ id: z.string() }).transform(() => null)
+
+export const songPageSchema = createPageSchema(songSchema.or(skippedTrackSchema))
 
 const relationshipsSchema = z.object({ tracks: songPageSchema.prefault({ data: [] }) }).prefault({})
 

@@ -13,9 +13,11 @@ export const yearSchema = z.union([z.string(), z.number()]).nullish().transform(
   return year >= MIN_YEAR ? year : null
 })
 
-/** An array that keeps the rows matching rowSchema, so that a music video or one odd row does not fail a response. */
+/** Drops a malformed row. If every row is malformed the format has changed, which must not read as "no match". */
 export function createRowsSchema (rowSchema) {
-  return z.array(rowSchema.catch(null)).transform((rows) => rows.filter(Boolean))
+  return z.array(rowSchema.catch(false))
+    .refine((rows) => rows.length === 0 || rows.some((row) => row !== false), 'every row is malformed')
+    .transform((rows) => rows.filter(Boolean))
 }
 
 /** Providers pad one barcode to 12, 13 or 14 digits, and Discogs keeps its printed spaces and hyphens. */

@@ -58,7 +58,7 @@ export const releaseSchema = z.object({
   artists: z.array(z.object({ name: z.string(), anv: optionalTextSchema, join: optionalTextSchema })).min(1),
   year: yearSchema,
   genres: textListSchema,
-  images: createRowsSchema(z.object({ type: z.string(), uri: z.string().min(1) })).default([]),
+  images: z.array(z.object({ type: z.string(), uri: optionalTextSchema })).default([]),
   tracklist: createRowsSchema(tracklistRowSchema).default([]),
   master_id: z.number().nullish(),
   uri: optionalTextSchema
