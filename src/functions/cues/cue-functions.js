@@ -1,5 +1,3 @@
-import { guestFunctions } from '#functions/guests/guest-functions.js'
-import { heartFunctions } from '#functions/hearts/heart-functions.js'
 import {
   createCueSchema, createOperatorCueSchema, cueActionSchema, guestCueActionSchema, moveCueSchema, passCueSchema, replyToCueSchema
 } from '#shared/schemas/cue.js'
@@ -11,10 +9,7 @@ import { undoCueAction } from './undo-cue-action.js'
 import { withdrawCue } from './withdraw-cue.js'
 
 export const cueFunctions = {
-  triggers: heartFunctions.triggers,
   callables: {
-    ...guestFunctions.callables,
-    ...heartFunctions.callables,
     createCue: { access: 'guest', schema: createCueSchema, handler: createCue },
     withdrawCue: { access: 'guest', schema: guestCueActionSchema, handler: withdrawCue },
     createOperatorCue: { access: 'member', schema: createOperatorCueSchema, handler: createOperatorCue },
