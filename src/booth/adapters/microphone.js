@@ -17,15 +17,16 @@ function createMicrophoneError (cause) {
 /** The library resamples to sampleRate, so onSamples always receives that rate. */
 function subscribeToSamples ({ sampleRate, onSamples, onError }) {
   const reportFailure = (cause) => onError(createMicrophoneError(cause))
+  const checkResult = (result) => result.status === 'error' && reportFailure(result)
   AudioManager.setAudioSessionOptions(MIXING_SESSION)
 
   const recorder = new AudioRecorder()
   recorder.onError(reportFailure)
-  recorder.onAudioReady(
+  checkResult(recorder.onAudioReady(
     { sampleRate, bufferLength: Math.round(sampleRate / BUFFERS_PER_SECOND), channelCount: 1 },
     ({ buffer }) => onSamples(buffer.getChannelData(0))
-  )
-  const startup = recorder.start().then((result) => result.status === 'error' && reportFailure(result), reportFailure)
+  ))
+  const startup = recorder.start().then(checkResult, reportFailure)
 
   return () => {
     recorder.clearOnAudioReady()

@@ -1,10 +1,9 @@
 import { File, Paths } from 'expo-file-system'
 import Share from 'react-native-share'
 
+/** Each of uris is a data URI or a file in the internal cache, the only directory that Android's provider exposes. */
 async function shareFiles ({ uris, mimeType }) {
-  // view-shot returns a bare path on iOS.
-  const urls = uris.map((uri) => uri.startsWith('/') ? `file://${uri}` : uri)
-  await Share.open({ urls, type: mimeType, failOnCancel: false })
+  await Share.open({ urls: uris, type: mimeType, useInternalStorage: true, failOnCancel: false })
 }
 
 async function shareTextFile ({ fileName, mimeType, text }) {

@@ -24,7 +24,7 @@ export function ListRow ({ label, detail, value, accessory, icon, color = 'text'
       {trailing === undefined && onPress ? <View style={styles.chevron}><Icon name='chevron-right' size={20} color='textMuted' /></View> : trailing}
     </>
   )
-  if (!onPress) return <View accessible style={styles.row}>{content}</View>
+  if (!onPress) return <View accessible={!trailing} style={styles.row}>{content}</View>
   return <Touchable style={styles.row} onPress={onPress} {...touchableProps}>{content}</Touchable>
 }
 

@@ -12,8 +12,11 @@ import { DURATIONS_MS, SPACE } from '#shared/theme/tokens.js'
 import { AppText } from './app-text.jsx'
 import { IconButton } from './icon-button.jsx'
 import { ToastHost } from './toast.jsx'
+import { useSheetPresentation } from './use-sheet-presentation.js'
 
 const MAX_SHEET_WIDTH = 520
+// react-native-modal reports the end of its own animation, a few frames before UIKit has removed the modal.
+const NATIVE_DISMISS_MS = 80
 
 /**
  * A bottom sheet. onHidden runs once it has left the screen: iOS cannot present a picker, the share sheet or another
@@ -25,16 +28,25 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
+  const { isVisible, reportHidden } = useSheetPresentation(isOpen)
   const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.position
 
   // Screens declare several sheets. Each costs nothing until it is first opened.
-  const [hasOpened, setHasOpened] = useState(isOpen)
-  if (isOpen && !hasOpened) setHasOpened(true)
+  const [hasOpened, setHasOpened] = useState(false)
+  if (isVisible && !hasOpened) setHasOpened(true)
   if (!hasOpened) return null
+
+  function handleModalHide () {
+    setTimeout(() => {
+      reportHidden()
+      if (!isOpen) onHidden?.()
+    }, NATIVE_DISMISS_MS)
+  }
 
   return (
     <Modal
-      isVisible={isOpen}
+      isVisible={isVisible}
+      useNativeDriver
       statusBarTranslucent
       navigationBarTranslucent
       useNativeDriverForBackdrop
@@ -48,7 +60,7 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
       style={styles.modal}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={handleModalHide}
     >
       <KeyboardAvoidingView behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]}>
         <ScrollView keyboardShouldPersistTaps='handled' bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
@@ -62,7 +74,7 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
-      {isOpen && <ToastHost position='top' />}
+      {isVisible && <ToastHost position='top' />}
     </Modal>
   )
 }
