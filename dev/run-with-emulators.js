@@ -21,7 +21,7 @@ await superviseChildren(async () => {
 
   if (hasServer) {
     await assertPortsFree([ports.guest, ports.functions, ports.catalog])
-    startService({ name: 'Dev server', command: process.execPath, args: ['dev/server.js', String(testBasePort)] })
+    startService({ name: 'Dev server', command: process.execPath, args: ['dev/server.js', String(testBasePort)], env: { CUESLIP_PROVIDERS: 'local' } })
     await waitForPort(ports.guest)
   }
 

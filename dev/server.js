@@ -5,6 +5,8 @@ import './functions/silence-debug-log.js'
 
 import express from 'express'
 
+import { getProviderSettings } from '#functions/providers/provider-settings.js'
+
 import { DEV_PROJECT_ID, getPorts } from './addresses.js'
 import { startCatalogServer } from './catalog/start-catalog-server.js'
 import { host } from './environment.js'
@@ -18,8 +20,9 @@ const SCHEDULER_INTERVAL_MS = 15_000
 
 const ports = getPorts(Number(process.argv[2]))
 const catalog = await startCatalogServer({ host, port: ports.catalog })
+const providerSettings = process.env.CUESLIP_PROVIDERS === 'live' ? getProviderSettings(process.env) : catalog.providerSettings
 const guestPage = await buildDevGuestPage({ ports })
-const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings: catalog.providerSettings, guestPage })
+const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings, guestPage })
 const { context, functions } = backend
 
 subscribeToTriggers(backend)
