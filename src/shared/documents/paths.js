@@ -13,3 +13,7 @@ export function getPlaybackPath (boothId) {
 export function getQueueEntriesPath ({ boothId, sessionId }) {
   return getBoothPath(boothId, 'sessions', sessionId, 'queueEntries')
 }
+
+export function getAllTimeAggregatePath (boothId) {
+  return getBoothPath(boothId, 'aggregates', 'allTime')
+}

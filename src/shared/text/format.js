@@ -29,6 +29,11 @@ export function formatDate ({ timeMs, language, timeZone, hasYear = false }) {
   return getDateFormat(language, { weekday: 'short', year, month: 'short', day: 'numeric', timeZone }).format(timeMs)
 }
 
+/** Formats the month "2027-01" as "Jan". */
+export function formatMonthName ({ month, language }) {
+  return getDateFormat(language, { month: 'short', timeZone: 'UTC' }).format(Date.parse(`${month}-01T00:00:00Z`))
+}
+
 /** Formats 1284 as "1,284", which is the form of all three languages. */
 export function formatCount (count) {
   return count.toLocaleString('en-US')
