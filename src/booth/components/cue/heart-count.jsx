@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '#booth/components/common/app-text.jsx'
+import { Icon } from '#booth/components/common/icon.jsx'
+import { useLiveDocument } from '#booth/hooks/use-live-data.js'
+import { getPlaybackPath } from '#shared/documents/paths.js'
+import { SPACE } from '#shared/theme/tokens.js'
+
+/** A cue's own `hearts` is written when it ends. While it plays, the count is in the playback document. */
+export function useLiveHeartCount (playingCue) {
+  const { data: playback } = useLiveDocument(playingCue ? getPlaybackPath(playingCue.boothId) : null)
+  return playingCue && playback?.nowPlaying?.cueId === playingCue.id ? playback.heartCount : 0
+}
+
+export function HeartCount ({ count, isLive = false }) {
+  const { t } = useTranslation()
+  const color = isLive ? 'accentText' : 'textMuted'
+  return (
+    <View accessible role='img' aria-label={t('cue.heartCount', { count })} style={styles.count}>
+      <Icon name={isLive ? 'heart' : 'heart-outline'} size={isLive ? 20 : 16} color={color} />
+      <AppText variant={isLive ? 'bodyStrong' : 'secondary'} color={color}>{count}</AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs }
+})

@@ -1,0 +1,91 @@
+// The operator's actions on a cue. Each shows at once, and rolls back with a message if the server refuses it.
+
+import { nanoid } from '@reduxjs/toolkit'
+
+import { showToast } from '#booth/components/common/toast.jsx'
+import { getOrderBetween } from '#shared/queue/queue-order.js'
+
+import { actionEnded, changeStarted, selectPlayingCue, selectWaitingCues } from './queue.js'
+import { showError } from './show-error.js'
+
+// The listener usually settles a change first. This covers one that another device reverted between two snapshots.
+const SNAPSHOT_TIMEOUT_MS = 5000
+
+// Calls leave in the order of the taps, so that Done cannot overtake its own Play.
+let lastCall = Promise.resolve()
+
+/** changes is `[{ cueId, fields }]`. onSuccess runs once the server has accepted the call. */
+function runCueAction ({ functionName, input, changes, onSuccess }) {
+  return (dispatch, getState, { backend }) => {
+    const actionId = nanoid()
+    for (const change of changes) dispatch(changeStarted({ actionId, ...change }))
+
+    lastCall = lastCall.then(async () => {
+      try {
+        await backend.callFunction(functionName, input)
+        setTimeout(() => dispatch(actionEnded(actionId)), SNAPSHOT_TIMEOUT_MS)
+        onSuccess?.()
+      } catch (error) {
+        dispatch(actionEnded(actionId))
+        dispatch(showError(error))
+      }
+    })
+    return lastCall
+  }
+}
+
+function undoCueAction (cueId) {
+  return (dispatch, getState) => {
+    const playingCue = selectPlayingCue(getState())
+    const changes = [{ cueId, fields: { status: 'waiting' } }]
+    if (playingCue?.id === cueId && playingCue.previousCueId) changes.push({ cueId: playingCue.previousCueId, fields: { status: 'playing' } })
+    return dispatch(runCueAction({ functionName: 'undoCueAction', input: { cueId }, changes }))
+  }
+}
+
+function offerUndo ({ cue, textKey }) {
+  return (dispatch, getState, { i18n }) => showToast({
+    text: i18n.t(textKey, { title: cue.trackTitle ?? cue.title }),
+    action: { label: i18n.t('cue.undo'), onPress: () => dispatch(undoCueAction(cue.id)) }
+  })
+}
+
+export function playCue (cue) {
+  return (dispatch, getState) => {
+    const playingCue = selectPlayingCue(getState())
+    const changes = [{ cueId: cue.id, fields: { status: 'playing', playedAt: Date.now() } }]
+    if (playingCue) changes.unshift({ cueId: playingCue.id, fields: { status: 'played' } })
+    const onSuccess = () => dispatch(offerUndo({ cue, textKey: 'cue.playingToast' }))
+    return dispatch(runCueAction({ functionName: 'playCue', input: { cueId: cue.id }, changes, onSuccess }))
+  }
+}
+
+export function finishCue (cue) {
+  return runCueAction({ functionName: 'finishCue', input: { cueId: cue.id }, changes: [{ cueId: cue.id, fields: { status: 'played' } }] })
+}
+
+export function passCue (cue) {
+  return (dispatch) => dispatch(runCueAction({
+    functionName: 'passCue',
+    input: { cueId: cue.id },
+    changes: [{ cueId: cue.id, fields: { status: 'passed' } }],
+    onSuccess: () => dispatch(offerUndo({ cue, textKey: 'cue.passedToast' }))
+  }))
+}
+
+/** Rejects on failure instead of showing it, so that the reply sheet keeps the text. */
+export function sendReply ({ cue, reply, shouldPass }) {
+  return async (dispatch, getState, { backend }) => {
+    await backend.callFunction(shouldPass ? 'passCue' : 'replyToCue', { cueId: cue.id, reply })
+    if (shouldPass) dispatch(offerUndo({ cue, textKey: 'cue.passedToast' }))
+  }
+}
+
+/** targetIndex is the cue's index in the waiting list after the move. */
+export function moveCue ({ cue, targetIndex }) {
+  return (dispatch, getState) => {
+    const otherCues = selectWaitingCues(getState()).filter(({ id }) => id !== cue.id)
+    const order = getOrderBetween({ previousOrder: otherCues[targetIndex - 1]?.order, nextOrder: otherCues[targetIndex]?.order })
+    return dispatch(runCueAction({ functionName: 'moveCue', input: { cueId: cue.id, order }, changes: [{ cueId: cue.id, fields: { order } }] }))
+  }
+}
