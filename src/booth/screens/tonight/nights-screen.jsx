@@ -1,4 +1,66 @@
-// SCAFFOLD(lead)
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { generatePath, useNavigate } from 'react-router-native'
+
+import { getSessionsQuery } from '#booth/backend/night-queries.js'
+import { Button } from '#booth/components/common/button.jsx'
+import { EmptyState } from '#booth/components/common/empty-state.jsx'
+import { LiveList } from '#booth/components/common/live-list.jsx'
+import { TextRow } from '#booth/components/common/text-row.jsx'
+import { HeartCount } from '#booth/components/cue/heart-count.jsx'
+import { Screen } from '#booth/components/layout/screen.jsx'
+import { useLiveDocument } from '#booth/hooks/use-live-data.js'
+import { usePagedQuery } from '#booth/hooks/use-paged-query.js'
+import { PATHS } from '#booth/routes.js'
+import { selectBooth } from '#booth/store/account.js'
+import { upgradeOpened } from '#booth/store/upgrade.js'
+import { getBoothPath } from '#shared/documents/paths.js'
+import { isProBooth } from '#shared/plans/plans.js'
+import { formatDate, formatDetails } from '#shared/text/format.js'
+
+function NightRow ({ session }) {
+  const { t, i18n } = useTranslation()
+  const navigate = useNavigate()
+  const { playedCount, guestCount, heartCount } = session.summary
+  return (
+    <TextRow
+      title={formatDate({ timeMs: session.startedAt, language: i18n.language, hasYear: true })}
+      detail={formatDetails([t('tonight.history.playedCount', { count: playedCount }), t('tonight.history.guestCount', { count: guestCount })])}
+      trailing={<HeartCount count={heartCount} />}
+      onPress={() => navigate(generatePath(PATHS.night, { sessionId: session.id }))}
+    />
+  )
+}
+
+function FullHistory ({ booth }) {
+  const { t } = useTranslation()
+  const { data: sessions, ...listProps } = usePagedQuery(getSessionsQuery(booth.id))
+  return (
+    <LiveList
+      data={sessions?.filter((session) => session.summary?.playedCount > 0)}
+      renderItem={({ item }) => <NightRow session={item} />}
+      emptyState={<EmptyState icon='history' title={t('tonight.history.emptyTitle')} text={t('tonight.history.emptyText')} />}
+      {...listProps}
+    />
+  )
+}
+
+function FreeHistory ({ booth }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { data: session } = useLiveDocument(booth.lastPlayedSessionId && getBoothPath(booth.id, 'sessions', booth.lastPlayedSessionId))
+  return (
+    <>
+      {session?.summary && <NightRow session={session} />}
+      <EmptyState icon='history' title={t('tonight.history.lockedTitle')} text={t('tonight.history.lockedText')}>
+        <Button label={t('common.seePro')} variant='primary' onPress={() => dispatch(upgradeOpened('history'))} />
+      </EmptyState>
+    </>
+  )
+}
+
 export function NightsScreen () {
-  return null
+  const { t } = useTranslation()
+  const booth = useSelector(selectBooth)
+  return <Screen title={t('tonight.history.title')}>{isProBooth(booth) ? <FullHistory booth={booth} /> : <FreeHistory booth={booth} />}</Screen>
 }
