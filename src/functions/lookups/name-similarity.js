@@ -10,7 +10,8 @@ const EDITION_WORD_PATTERN = new RegExp([
   'リマスター|エディション|리마스터'
 ].join('|'), 'i')
 const RECORDING_WORD_PATTERN = /\b(live|demos?|remix(es)?|karaoke|instrumentals?)\b|ライ[ブヴ]|라이브/i
-const TITLE_NOTE_PATTERN = /\s*[([（][^()[\]（）]*[)\]）]|\s+-\s+[^-()[\]]*$/g
+const BRACKETED_NOTE_PATTERN = /\s*[([（][^()[\]（）]*[)\]）]/g
+const TRAILING_NOTE_PATTERN = / - [^-]*$/
 
 const CREDIT_SEPARATOR_PATTERN = /\s*[,&/;]\s*|\s+(?:and|with|feat\.?|featuring)\s+/i
 const ENSEMBLE_PATTERN = /\s+(trio|quartet|quintet|sextet|septet|orchestra|ensemble|group|band|experience)$/i
@@ -28,8 +29,8 @@ const PARTIAL_CREDIT_SIMILARITY = 0.9
 
 /** Returns "Rumours" for "Rumours (Super Deluxe)", and "Dreams" for "Dreams - 2004 Remaster". */
 export function removeEditionNotes (title) {
-  const isEditionNote = (note) => EDITION_WORD_PATTERN.test(note) && !RECORDING_WORD_PATTERN.test(note)
-  return title.replace(TITLE_NOTE_PATTERN, (note) => isEditionNote(note) ? '' : note).trim() || title
+  const replaceNote = (note) => EDITION_WORD_PATTERN.test(note) && !RECORDING_WORD_PATTERN.test(note) ? '' : note
+  return title.replace(BRACKETED_NOTE_PATTERN, replaceNote).replace(TRAILING_NOTE_PATTERN, replaceNote).trim() || title
 }
 
 function getWords (name) {
