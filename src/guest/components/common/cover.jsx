@@ -1,0 +1,34 @@
+import { useState } from 'react'
+
+import { getSleeve, SLEEVE_SIZE } from '#shared/theme/sleeve.js'
+
+import styles from './cover.module.css'
+
+/**
+ * The art of a record or a cue, as wide as its container unless size is given. The generated sleeve lies under the
+ * cover, and shows while that loads or if it fails.
+ */
+export function Cover ({ record, size }) {
+  const [failedUrl, setFailedUrl] = useState(null)
+  const { coverUrl } = record
+  const sleeve = getSleeve(record)
+  return (
+    <div className={styles.cover} style={{ width: size, backgroundColor: sleeve.backgroundColor }}>
+      <svg aria-hidden viewBox={`0 0 ${SLEEVE_SIZE} ${SLEEVE_SIZE}`}>
+        {sleeve.shapes.map(({ path, color }, shapeIndex) => <path key={shapeIndex} d={path} fill={color} />)}
+      </svg>
+      {coverUrl && coverUrl !== failedUrl && (
+        <img key={coverUrl} alt='' loading='lazy' decoding='async' src={coverUrl} onError={() => setFailedUrl(coverUrl)} />
+      )}
+    </div>
+  )
+}
+
+/** A cover with its disc drawn partly out of the sleeve. size is a CSS length. */
+export function CoverWithDisc ({ record, size, isSpinning = false }) {
+  return (
+    <div className={styles.withDisc} style={{ '--cover-size': size }} data-spinning={isSpinning}>
+      <Cover record={record} size={size} />
+    </div>
+  )
+}

@@ -1,0 +1,43 @@
+// The records that match the filters. It loads after the first paint, with the search code and the virtualizer.
+
+import { mdiMagnify } from '@mdi/js'
+import { createSelector } from '@reduxjs/toolkit'
+import { useMemo } from 'react'
+import { useSelector } from 'react-redux'
+
+import { Button } from '#guest/components/common/button.jsx'
+import { EmptyState } from '#guest/components/common/empty-state.jsx'
+import { Skeleton } from '#guest/components/common/skeleton.jsx'
+import { useTranslator } from '#guest/hooks/use-translator.js'
+import { selectHasAllRecords, selectHasTrackTitles, selectRecords } from '#guest/store/catalog.js'
+import { filterByFacets } from '#shared/guest-page/catalog-facets.js'
+import { getMatchedTrack } from '#shared/search/matched-track.js'
+import { createSearchIndex, searchRecords } from '#shared/search/search-records.js'
+
+import { VirtualRecordGrid } from './virtual-record-grid.jsx'
+
+const selectSearchIndex = createSelector([selectRecords], (records) => createSearchIndex({ records }))
+
+export function SearchResults ({ filters: { query, genre, decade }, layout, onClearFilters }) {
+  const t = useTranslator()
+  const searchIndex = useSelector(selectSearchIndex)
+  const isComplete = useSelector(query ? selectHasTrackTitles : selectHasAllRecords)
+  const records = useMemo(
+    () => filterByFacets({ records: searchRecords({ searchIndex, query }), genre, decade }),
+    [searchIndex, query, genre, decade]
+  )
+  const isFiltered = Boolean(query || genre || decade)
+
+  return (
+    <>
+      <p role='status' className='visually-hidden'>{isFiltered && isComplete && t('crate.resultCount', { count: records.length })}</p>
+      <VirtualRecordGrid records={records} layout={layout} getMatchedTrackTitle={(record) => getMatchedTrack({ record, query })?.title} />
+      {!isComplete && <Skeleton shape='tile' itemCount={layout.columnCount} />}
+      {isComplete && records.length === 0 && (
+        <EmptyState icon={mdiMagnify} title={t('crate.noResultsTitle')} text={t('crate.noResultsText')}>
+          <Button onClick={onClearFilters}>{t('crate.showAll')}</Button>
+        </EmptyState>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+.cuesLeft { color: var(--color-text-muted); font-size: var(--font-size-secondary); text-align: center; }

@@ -1,0 +1,80 @@
+// What a guest can do. Each thunk rejects with a coded error when the server refuses.
+
+import { nanoid } from '@reduxjs/toolkit'
+
+import { getBoothPath } from '#shared/documents/paths.js'
+import { getErrorCode } from '#shared/error-codes.js'
+
+import { alertAdded } from './alerts.js'
+import { selectBooth } from './booth.js'
+import { cueDraftChanged, messageAccepted, messageDraftChanged, selectCueDraft, selectMessageDraft } from './drafts.js'
+import { cueAccepted, selectProfile } from './guest.js'
+import { selectLanguage } from './locale.js'
+import { preferencesChanged, selectNickname } from './preferences.js'
+import { selectPublicHeartCount } from './queue.js'
+import { receiptsChanged, selectReceipts } from './receipts.js'
+
+function callBoothFunction (functionName, input) {
+  return async (dispatch, getState, { loadBackend }) => {
+    const backend = await loadBackend()
+    await backend.callFunction(functionName, { boothId: selectBooth(getState()).id, ...input })
+  }
+}
+
+function selectSender (state) {
+  return { nickname: selectNickname(state), language: selectLanguage(state) }
+}
+
+function showError (error) {
+  return alertAdded({ kind: 'error', code: getErrorCode(error) })
+}
+
+export function submitCueDraft ({ recordId, trackPosition }) {
+  return async (dispatch, getState) => {
+    const draft = selectCueDraft(getState(), recordId)
+    const cueId = draft.cueId ?? nanoid()
+    dispatch(cueDraftChanged({ recordId, cueId }))
+    await dispatch(callBoothFunction('createCue', { cueId, recordId, trackPosition, note: draft.note, ...selectSender(getState()) }))
+    dispatch(cueAccepted({ recordId, cueId }))
+  }
+}
+
+export function withdrawCue ({ cueId }) {
+  return callBoothFunction('withdrawCue', { cueId })
+}
+
+export function submitMessageDraft () {
+  return async (dispatch, getState) => {
+    const draft = selectMessageDraft(getState())
+    const message = { messageId: draft.messageId ?? nanoid(), text: draft.text }
+    dispatch(messageDraftChanged(message))
+    await dispatch(callBoothFunction('sendGuestMessage', { ...message, ...selectSender(getState()) }))
+    dispatch(messageAccepted(message))
+  }
+}
+
+/** Shows the heart at once, and takes it back with an alert if the call fails. */
+export function heartCue ({ cueId }) {
+  return async (dispatch, getState) => {
+    if (selectReceipts(getState()).heart?.cueId === cueId) return
+    dispatch(receiptsChanged({ heart: { cueId, heartCount: selectPublicHeartCount(getState()) + 1 } }))
+    try {
+      await dispatch(callBoothFunction('heartCue', { cueId }))
+    } catch (error) {
+      dispatch(receiptsChanged({ heart: null }))
+      dispatch(showError(error))
+    }
+  }
+}
+
+/** The guest's document exists only after a first cue or message, and both of those carry the nickname. */
+export function saveNickname (nickname) {
+  return async (dispatch, getState, { loadBackend }) => {
+    dispatch(preferencesChanged({ nickname }))
+    const profile = selectProfile(getState())
+    if (!profile) return
+    const backend = await loadBackend()
+    const path = getBoothPath(profile.boothId, 'guests', profile.id)
+    await backend.updateDocument({ path, fields: { nickname } }).catch((error) => dispatch(showError(error)))
+  }
+}

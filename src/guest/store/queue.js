@@ -1,0 +1,33 @@
+// The public state of the active session: the queue in order, now playing, and what has played.
+
+import { createSlice } from '@reduxjs/toolkit'
+
+const IDLE_PLAYBACK = { nowPlaying: null, heartCount: 0, playedCues: [] }
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: { queueEntries: [], playback: IDLE_PLAYBACK },
+  reducers: {
+    queueEntriesReceived (state, { payload }) { state.queueEntries = payload },
+    playbackReceived (state, { payload }) { state.playback = payload ?? IDLE_PLAYBACK },
+    sessionEnded: () => queueSlice.getInitialState()
+  },
+  selectors: {
+    selectQueueEntries: (state) => state.queueEntries,
+    selectNowPlaying: (state) => state.playback.nowPlaying,
+    selectPublicHeartCount: (state) => state.playback.heartCount,
+    selectPlayedCues: (state) => state.playback.playedCues,
+    /** Returns 0 when the record is not waiting. */
+    selectRecordQueuePosition: (state, recordId) => state.queueEntries.findIndex((entry) => entry.recordId === recordId) + 1,
+    selectIsRecordPlaying: (state, recordId) => state.playback.nowPlaying?.recordId === recordId,
+    selectHasRecordPlayed: (state, recordId) => state.playback.playedCues.some((cue) => cue.recordId === recordId),
+    /** Returns a new Set of the records that are waiting, playing or played. */
+    selectTonightRecordIds: ({ queueEntries, playback }) => new Set([...queueEntries, ...playback.playedCues, playback.nowPlaying].map((cue) => cue?.recordId))
+  }
+})
+
+export const { queueEntriesReceived, playbackReceived, sessionEnded } = queueSlice.actions
+export const {
+  selectQueueEntries, selectNowPlaying, selectPublicHeartCount, selectPlayedCues, selectRecordQueuePosition,
+  selectIsRecordPlaying, selectHasRecordPlayed, selectTonightRecordIds
+} = queueSlice.selectors

@@ -1,0 +1,79 @@
+// Loads the catalog and then its track titles, and loads both again when the open set changes or the page resumes.
+
+import { fetchCatalog, fetchTrackTitles } from '#guest/backend/catalog-api.js'
+import { loadModule } from '#guest/backend/load-module.js'
+import { retryRequest } from '#guest/backend/retry-request.js'
+import { boothDeleted, selectBooth } from '#guest/store/booth.js'
+import { catalogReceived } from '#guest/store/catalog.js'
+import { connectionChanged } from '#guest/store/connection.js'
+import { subscribeToValue } from '#guest/store/subscribe-to-value.js'
+import { parseCatalogRow } from '#shared/guest-page/catalog-rows.js'
+
+import { subscribeToResume } from './page-lifecycle.js'
+
+const INDEX_BATCH_SIZE = 20
+const MAX_TASK_DURATION_MS = 12
+
+/** Parses and indexes rows in short tasks. In one task, a large crate would freeze a slow phone for a second. */
+async function createIndexedRecords ({ rows, trackTitles, createSearchIndex }) {
+  const records = []
+  while (records.length < rows.length) {
+    await new Promise((resolve) => setTimeout(resolve))
+    const deadlineMs = performance.now() + MAX_TASK_DURATION_MS
+    while (records.length < rows.length && performance.now() < deadlineMs) {
+      const batch = rows.slice(records.length, records.length + INDEX_BATCH_SIZE).map((row, batchIndex) => (
+        { ...parseCatalogRow(row), tracks: trackTitles?.[records.length + batchIndex].map((title) => ({ title })) }
+      ))
+      createSearchIndex({ records: batch })
+      records.push(...batch)
+    }
+  }
+  return records
+}
+
+/** Resolves when the first request for the records has succeeded or failed. */
+export function startCatalogSync ({ store }) {
+  const { dispatch } = store
+  const searchModulePromise = loadModule(() => import('#shared/search/search-records.js'))
+  let abortController = null
+  let completeVersion = null
+  let resolveFirstAttempt
+  const firstAttemptPromise = new Promise((resolve) => { resolveFirstAttempt = resolve })
+
+  function reportConnection (isConnected) {
+    dispatch(connectionChanged({ source: 'catalog', isConnected }))
+    resolveFirstAttempt()
+  }
+
+  async function publishCatalog ({ rows, facets, trackTitles, signal }) {
+    const { createSearchIndex } = await searchModulePromise
+    const records = await createIndexedRecords({ rows, trackTitles, createSearchIndex })
+    signal.throwIfAborted()
+    dispatch(catalogReceived({ records, facets, hasTrackTitles: Boolean(trackTitles) }))
+  }
+
+  async function loadCatalog (signal) {
+    const booth = selectBooth(store.getState())
+    const catalog = await fetchCatalog({ booth, signal })
+    reportConnection(true)
+    if (!catalog) return dispatch(boothDeleted())
+    if (catalog.version === completeVersion) return
+    completeVersion = null
+
+    const [titles] = await Promise.all([fetchTrackTitles({ booth, signal }), publishCatalog({ ...catalog, signal })])
+    if (titles?.version !== catalog.version) throw new Error(`track titles of version=${titles?.version} do not fit version=${catalog.version}`)
+    await publishCatalog({ ...catalog, ...titles, signal })
+    completeVersion = catalog.version
+  }
+
+  function refreshCatalog () {
+    abortController?.abort()
+    abortController = new AbortController()
+    const { signal } = abortController
+    retryRequest({ signal, sendRequest: () => loadCatalog(signal), onFailure: () => reportConnection(false) })
+  }
+
+  subscribeToValue({ store, selectValue: (state) => selectBooth(state).activeSetId, onValue: refreshCatalog })
+  subscribeToResume(refreshCatalog)
+  return firstAttemptPromise
+}

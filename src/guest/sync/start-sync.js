@@ -1,0 +1,31 @@
+// Starts everything that follows the first paint, in the order that suits a slow connection.
+
+import { matchPath } from 'react-router-dom'
+
+import { createChime } from '#guest/audio/chime.js'
+import { loadModule } from '#guest/backend/load-module.js'
+import { preloadPages } from '#guest/pages/page-routes.jsx'
+import { PATHS } from '#guest/routes.js'
+import { connectionChanged } from '#guest/store/connection.js'
+
+import { startCatalogSync } from './catalog-sync.js'
+import { subscribeToNetwork } from './page-lifecycle.js'
+
+function isCurrentPath (path) {
+  return matchPath(`/b/:qrSlug${path}`, location.pathname) !== null
+}
+
+export async function startSync ({ store, loadBackend }) {
+  const chime = createChime()
+  subscribeToNetwork((isConnected) => store.dispatch(connectionChanged({ source: 'network', isConnected })))
+
+  if (!isCurrentPath(PATHS.display)) {
+    preloadPages()
+    const recordsPromise = startCatalogSync({ store })
+    // The crate page is useful without live data, so its records get the whole connection first.
+    if (isCurrentPath(PATHS.crate)) await recordsPromise
+  }
+
+  const [{ startLiveSync }, backend] = await Promise.all([loadModule(() => import('./live-sync.js')), loadBackend()])
+  startLiveSync({ store, backend, chime })
+}

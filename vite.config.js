@@ -1,0 +1,26 @@
+// Builds the guest page. The guest server writes its HTML, from the manifest.
+
+import { defineConfig } from 'vite'
+
+export default defineConfig({
+  root: import.meta.dirname,
+  publicDir: false,
+  oxc: { jsx: { runtime: 'automatic' } },
+  build: {
+    // In-app browsers use the system's web view, which is as old as the phone's last update.
+    target: ['chrome100', 'safari15.4', 'firefox100'],
+    manifest: 'manifest.json',
+    emptyOutDir: true,
+    cssCodeSplit: false,
+    modulePreload: { polyfill: false },
+    reportCompressedSize: false,
+    // The Firebase SDK is one chunk, which loads after the first paint.
+    chunkSizeWarningLimit: 800,
+    rolldownOptions: {
+      // A library's "use client" directive has a meaning only for React Server Components.
+      onwarn (warning, warn) {
+        if (warning.code !== 'MODULE_LEVEL_DIRECTIVE') warn(warning)
+      }
+    }
+  }
+})
