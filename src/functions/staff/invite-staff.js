@@ -1,13 +1,10 @@
 // Reserves a staff seat for an email address.
 
 import { fetchDocument, fetchQueryDocuments } from '#functions/common/documents.js'
-import { consumeBoothRateLimit } from '#functions/common/rate-limit.js'
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 import { MAX_STAFF_COUNT } from '#shared/plans/plans.js'
 
 import { assertStaffAvailable, getStaffMembersRef } from './staff-members.js'
-
-export const INVITE_RATE_LIMIT = { name: 'staffInvites', maxCount: 30, windowMs: 60 * 60_000 }
 
 /** members are the owner, the active staff and the open invites. */
 function assertSeatAvailable ({ members, email }) {
@@ -24,7 +21,6 @@ export async function inviteStaff ({ context, caller, input: { inviteId, email }
   const { boothId } = caller
   const membersRef = getStaffMembersRef({ context, boothId })
   assertStaffAvailable(caller.booth)
-  await consumeBoothRateLimit({ context, boothId, limit: INVITE_RATE_LIMIT })
 
   await context.firestore.runTransaction(async (transaction) => {
     const members = await fetchQueryDocuments(membersRef.where('status', 'in', ['invited', 'active']), transaction)

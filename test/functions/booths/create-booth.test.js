@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest'
 
-import { context, createAccountClient, fetchBoothDocument } from '#test/support/backend.js'
+import { addLocalStaff } from '#dev/functions/local-staff.js'
+import { backend, context, createAccountClient, fetchBoothDocument } from '#test/support/backend.js'
+import { createTestBooth } from '#test/support/booths.js'
 
 const BOOTH_INPUT = { name: 'Side B', type: 'venue', language: 'ko', timeZone: 'Asia/Seoul' }
 
@@ -26,4 +28,19 @@ test('createBooth returns the same booth on a retry', async () => {
   const firstResponse = await accountClient.createBooth(BOOTH_INPUT)
 
   expect(await accountClient.createBooth(BOOTH_INPUT)).toEqual(firstResponse)
+})
+
+test('createBooth ignores a plan in its input', async () => {
+  const accountClient = await createAccountClient()
+
+  const { boothId } = await accountClient.createBooth({ ...BOOTH_INPUT, plan: 'pro' })
+
+  expect(await fetchBoothDocument(boothId)).toMatchObject({ plan: 'free' })
+})
+
+test('createBooth rejects with ACCOUNT_HAS_BOOTH for a staff member', async () => {
+  const { ownerClient } = await createTestBooth({ plan: 'pro' })
+  const staffClient = await addLocalStaff({ backend, ownerClient })
+
+  await expect(staffClient.createBooth(BOOTH_INPUT)).rejects.toMatchObject({ details: { code: 'ACCOUNT_HAS_BOOTH' } })
 })
