@@ -3,8 +3,10 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { removeBoothValues } from '#booth/storage/stored-values.js'
 import {
-  accountRestored, accountSlice, boothChanged, boothDataCleared, membershipChanged, selectUser, userChanged
+  accountRestored, accountSlice, boothChanged, boothDataCleared, membershipChanged, selectBooth, selectIsAccountLoaded,
+  selectRevocationReason, selectUser, userChanged
 } from '#booth/store/account.js'
 import { serverReachabilityChanged } from '#booth/store/connection.js'
 import { liveDataApi } from '#booth/store/live-data.js'
@@ -13,14 +15,27 @@ import { getBoothPath } from '#shared/documents/paths.js'
 import { useServices } from './use-services.js'
 import { useStoredSlice } from './use-stored-slice.js'
 
+function selectRevokedBoothId (state) {
+  return selectRevocationReason(state) && selectBooth(state)?.id
+}
+
 export function useAccountSync () {
   const dispatch = useDispatch()
-  const { backend } = useServices()
+  const { backend, adapters: { storage, crashReporter } } = useServices()
+  const isAccountLoaded = useSelector(selectIsAccountLoaded)
+  const revokedBoothId = useSelector(selectRevokedBoothId)
   const { uid, boothId } = useSelector(selectUser) ?? {}
 
   useStoredSlice({ key: 'account', slice: accountSlice, createRestoredAction: accountRestored })
 
-  useEffect(() => backend.auth.subscribeToUser((user) => dispatch(userChanged(user))), [backend, dispatch])
+  // Waits for the stored copy: comparing the user with it reveals a removal that happened while the app was closed.
+  useEffect(() => {
+    if (isAccountLoaded) return backend.auth.subscribeToUser((user) => dispatch(userChanged(user)))
+  }, [backend, dispatch, isAccountLoaded])
+
+  useEffect(() => {
+    if (revokedBoothId) removeBoothValues({ storage, boothId: revokedBoothId }).catch(crashReporter.captureError)
+  }, [storage, crashReporter, revokedBoothId])
 
   useEffect(() => {
     if (!boothId) return

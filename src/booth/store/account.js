@@ -9,42 +9,53 @@ export const boothDataCleared = createAction('account/boothDataCleared')
 
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: { isLoaded: false, user: null, booth: null, isMembershipActive: true },
+  // revocationReason is 'removed' or 'boothDeleted'. While it is set, booth keeps its last value for the notice.
+  initialState: { isLoaded: false, isUserResolved: false, user: null, booth: null, revocationReason: null },
   reducers: {
-    accountRestored (state, { payload: storedAccount }) {
-      if (!state.isLoaded && storedAccount?.booth) return { ...storedAccount, isLoaded: true }
-    },
+    accountRestored: (state, { payload: storedAccount }) => ({ ...state, ...(storedAccount?.user && storedAccount), isLoaded: true }),
     userChanged (state, { payload: user }) {
-      if (user?.boothId !== state.user?.boothId) {
+      const isSameUser = user?.uid === state.user?.uid
+      const isSameBooth = user?.boothId === state.user?.boothId
+      if (isSameUser && !isSameBooth && !user.boothId) {
+        state.revocationReason ??= 'removed'
+      } else if (!isSameUser || !isSameBooth) {
         state.booth = null
-        state.isMembershipActive = true
+        state.revocationReason = null
       }
-      state.isLoaded = true
+      state.isUserResolved = true
       state.user = user
     },
     boothChanged (state, { payload: booth }) {
       if (booth) state.booth = booth
-      else state.isMembershipActive = false
+      else state.revocationReason = 'boothDeleted'
     },
     membershipChanged (state, { payload: membership }) {
-      state.isMembershipActive = membership?.status === 'active'
+      if (state.revocationReason !== 'boothDeleted') state.revocationReason = membership?.status === 'active' ? null : 'removed'
+    },
+    revocationAcknowledged (state) {
+      if (state.user?.boothId) return
+      state.booth = null
+      state.revocationReason = null
     }
   },
   selectors: {
+    selectIsAccountLoaded: (state) => state.isLoaded,
     selectUser: (state) => state.user,
     selectBooth: (state) => state.booth,
     selectBoothId: (state) => state.user?.boothId ?? null,
     selectIsOwner: (state) => state.user?.role === 'owner',
-    selectAccountStatus ({ isLoaded, user, booth, isMembershipActive }) {
-      if (!isLoaded) return 'loading'
-      if (!user) return 'signedOut'
+    selectRevocationReason: (state) => state.revocationReason,
+    selectAccountStatus ({ isUserResolved, user, booth, revocationReason }) {
+      if (!user) return isUserResolved ? 'signedOut' : 'loading'
+      if (revocationReason) return user.role === 'owner' ? 'deleting' : 'revoked'
       if (!user.boothId) return 'noBooth'
-      if (!isMembershipActive) return 'revoked'
       if (!booth) return 'loading'
       return user.role === 'staff' && !hasVenueFeatures(booth) ? 'suspended' : 'ready'
     }
   }
 })
 
-export const { accountRestored, userChanged, boothChanged, membershipChanged } = accountSlice.actions
-export const { selectUser, selectBooth, selectBoothId, selectIsOwner, selectAccountStatus } = accountSlice.selectors
+export const { accountRestored, userChanged, boothChanged, membershipChanged, revocationAcknowledged } = accountSlice.actions
+export const {
+  selectIsAccountLoaded, selectUser, selectBooth, selectBoothId, selectIsOwner, selectRevocationReason, selectAccountStatus
+} = accountSlice.selectors

@@ -1,4 +1,4 @@
-// Which limit or Pro feature the upgrade sheet is open for.
+// Which limit or Pro feature the upgrade sheet is open for, and whether a purchase awaits the store's approval.
 
 import { createSlice } from '@reduxjs/toolkit'
 
@@ -20,15 +20,17 @@ export function getUpgradeReason (error) {
 export const upgradeSlice = createSlice({
   name: 'upgrade',
   // Beside the reasons above: accentColor, tipLink, history, linerNotes, export, staff and printer.
-  initialState: { isOpen: false, reason: 'plan' },
+  initialState: { isOpen: false, reason: 'plan', isPurchasePending: false },
   reducers: {
-    upgradeOpened: (state, { payload: reason }) => ({ isOpen: true, reason }),
-    upgradeClosed (state) { state.isOpen = false }
+    upgradeOpened: (state, { payload: reason }) => ({ ...state, isOpen: true, reason }),
+    upgradeClosed (state) { state.isOpen = false },
+    purchaseDeferred (state) { state.isPurchasePending = true },
+    purchaseSettled (state) { state.isPurchasePending = false }
   },
   selectors: {
     selectUpgrade: (state) => state
   }
 })
 
-export const { upgradeOpened, upgradeClosed } = upgradeSlice.actions
+export const { upgradeOpened, upgradeClosed, purchaseDeferred, purchaseSettled } = upgradeSlice.actions
 export const { selectUpgrade } = upgradeSlice.selectors

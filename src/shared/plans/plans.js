@@ -30,3 +30,9 @@ export function hasVenueFeatures (booth) {
 export function getActiveBranding (booth) {
   return isProBooth(booth) ? { accentColor: booth.accentColor, tipUrl: booth.tipUrl } : { accentColor: null, tipUrl: null }
 }
+
+/** Returns the active entitlement, else the one that ended last, else null. */
+export function getLatestEntitlement (entitlements) {
+  const latestFirst = [...entitlements].sort((first, second) => (second.expiresAt ?? 0) - (first.expiresAt ?? 0))
+  return latestFirst.find((entitlement) => entitlement.active) ?? latestFirst[0] ?? null
+}

@@ -1,2 +1,75 @@
-// SCAFFOLD(account)
-export default {}
+export default {
+  sections: {
+    cueWindow: 'リクエスト受付',
+    guestPage: 'ゲストページ',
+    booth: 'ブース',
+    app: 'アプリ',
+    account: 'アカウント'
+  },
+  boothTypes: {
+    venue: '店舗ブース',
+    dj: 'DJブース'
+  },
+  offline: 'オフラインです。ブースの設定は接続後に変更できます。',
+  schedule: '受付時間',
+  manual: '手動',
+  cap: {
+    title: '1人あたりの上限',
+    text: 'ゲスト1人がひと晩にリクエストできる数です。パスやキャンセルは数えません。',
+    off: '上限なし'
+  },
+  noRepeats: '同じレコードは一晩1回',
+  noRepeatsDetail: '今夜かけたレコードは受け付けません',
+  printQr: 'QRを印刷',
+  quietRoom: 'サイレントモード',
+  quietRoomDetail: 'ゲストの試聴とチャイムをオフにします',
+  notSet: '未設定',
+  renameHint: '名前を変えても、印刷済みのQRはそのまま使えます。',
+  export: 'レコード棚を書き出す',
+  exportEmpty: '書き出すレコードがまだありません。',
+  language: '言語',
+  theme: 'テーマ',
+  themes: {
+    system: '端末に合わせる',
+    light: 'ライト',
+    dark: 'ダーク'
+  },
+  otherBooth: '別のブースに招待された場合',
+  signOut: {
+    title: 'ログアウトしますか？',
+    text: 'この端末にはリクエストや通知が届かなくなります。ブースはそのまま残ります。',
+    unsentEdits_other: '未送信の編集が{{count, number}}件あります。今ログアウトすると失われます。'
+  },
+  accent: {
+    title: 'アクセントカラー',
+    hex: 'カラーコード',
+    hint: 'ブース、ゲストページ、ストーリーカードに使われます。文字が読みやすいよう、明るさは自動で調整されます。',
+    invalid: '0〜9とA〜Fの6桁で入力してください。',
+    presets: {
+      vermilion: '朱色',
+      amber: '琥珀',
+      yellow: 'イエロー',
+      lime: 'ライム',
+      green: 'グリーン',
+      teal: '青緑',
+      blue: 'ブルー',
+      violet: 'バイオレット',
+      pink: 'ピンク',
+      brass: '真鍮'
+    }
+  },
+  tip: {
+    title: 'チップのリンク',
+    text: 'ゲストページにチップボタンを表示します。ご自身の決済ページが開くので、チップは直接届きます。',
+    link: '決済ページのリンク',
+    hint: '空欄にするとボタンは表示されません。',
+    invalid: 'https:// で始まるリンクを入力してください。'
+  },
+  preview: {
+    label: 'ゲストページのプレビュー',
+    nowPlaying: '再生中',
+    record: 'あなたのレコード',
+    tip: 'チップ',
+    cue: 'このレコードをリクエスト'
+  }
+}

@@ -1,0 +1,44 @@
+import { nanoid } from '@reduxjs/toolkit'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmailField } from '#booth/components/account/credential-fields.jsx'
+import { SubmitFooter } from '#booth/components/account/submit-footer.jsx'
+import { Sheet } from '#booth/components/common/sheet.jsx'
+import { useSheetAction } from '#booth/components/common/use-sheet-action.js'
+import { useFormSubmit } from '#booth/hooks/use-form-submit.js'
+import { useServices } from '#booth/hooks/use-services.js'
+import { inviteStaffSchema } from '#shared/schemas/staff.js'
+
+const inviteFormSchema = inviteStaffSchema.pick({ email: true })
+
+/** Creates an invite, closes itself, then calls onInvited(email). */
+export function InviteSheet ({ isOpen, onClose, onInvited }) {
+  const { t } = useTranslation()
+  const { backend } = useServices()
+  const { closeThenRun, handleHidden } = useSheetAction(onClose)
+  // A retry after a lost response sends the same inviteId, which the server treats as done.
+  const [unconfirmedInvite, setUnconfirmedInvite] = useState(null)
+
+  const { form, submitForm, isPending, error } = useFormSubmit({
+    schema: inviteFormSchema,
+    defaultValues: { email: '' },
+    async onSubmit ({ email }) {
+      const invite = unconfirmedInvite?.email === email ? unconfirmedInvite : { inviteId: nanoid(), email }
+      setUnconfirmedInvite(invite)
+      await backend.callFunction('inviteStaff', invite)
+      setUnconfirmedInvite(null)
+      closeThenRun(() => {
+        form.reset()
+        onInvited(email)
+      })
+    }
+  })
+
+  return (
+    <Sheet isOpen={isOpen} title={t('staff.invite')} onClose={onClose} onHidden={handleHidden}>
+      <EmailField control={form.control} hintText={t('staff.inviteHint')} autoComplete='off' autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
+      <SubmitFooter label={t('staff.inviteAndShare')} error={error} isPending={isPending} onPress={submitForm} />
+    </Sheet>
+  )
+}
