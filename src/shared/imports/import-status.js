@@ -4,6 +4,8 @@
 // - 'added', 'merged' (the record of an earlier item) or 'duplicate' (a record that the crate already held);
 // - 'overLimit' (the plan had no room), 'unmatched' (no album found) or 'lookupFailed' (no catalog answered).
 
+import { formatCount } from '#shared/text/format.js'
+
 export const ACTIVE_IMPORT_STATUSES = ['pending', 'running']
 
 const IN_CRATE_ITEM_STATUSES = ['added', 'merged', 'duplicate']
@@ -45,4 +47,8 @@ export function getImportProgress (importDocument) {
   }
   const completedCount = matchedLookupCount + unmatchedLookupCount
   return completedCount < itemCounts.added ? { phase: 'enriching', completedCount, totalCount: itemCounts.added } : null
+}
+
+export function formatImportProgress ({ completedCount, totalCount }) {
+  return `${formatCount(completedCount)} / ${formatCount(totalCount)}`
 }

@@ -4,6 +4,8 @@ import { hasRequiredColumns } from '#shared/imports/csv-file.js'
 
 export const MAX_HEADER_ROW_NUMBER = 30
 
+const HEADER_NOTE_PATTERN = /[(（].*/s
+
 // Normalized names, most specific first: a track list has both "title" and "album", and the record is the album.
 const COLUMN_NAMES_BY_FIELD = {
   artist: [
@@ -35,10 +37,12 @@ function normalizeColumnName (cell) {
 /** Returns the column mapping that cells would give as a header. */
 export function getHeaderMapping (cells) {
   const columnNames = cells.map(normalizeColumnName)
+  const namesWithoutNotes = cells.map((cell) => normalizeColumnName(cell.replace(HEADER_NOTE_PATTERN, '')))
   const columnMapping = {}
   for (const [field, synonyms] of Object.entries(COLUMN_NAMES_BY_FIELD)) {
-    const columnName = synonyms.find((synonym) => columnNames.includes(synonym))
-    if (columnName) columnMapping[field] = columnNames.indexOf(columnName)
+    const findColumnIndex = (names) => synonyms.map((synonym) => names.indexOf(synonym)).find((index) => index !== -1)
+    const columnIndex = findColumnIndex(columnNames) ?? findColumnIndex(namesWithoutNotes)
+    if (columnIndex !== undefined) columnMapping[field] = columnIndex
   }
   return columnMapping
 }

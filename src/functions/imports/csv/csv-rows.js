@@ -10,6 +10,8 @@ import { findHeaderRow, MAX_HEADER_ROW_NUMBER } from './csv-header.js'
 const DELIMITERS = [',', ';', '\t', '|']
 const NEWLINE = '\n'
 const DELIMITER_SAMPLE_LENGTH = 20_000
+// In `"Can", "Tago Mago"`, Papa Parse keeps the quotes that follow the space as text.
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/
 
 export function assertRowCount (rowCount) {
   if (rowCount <= MAX_CSV_ROW_COUNT) return
@@ -34,7 +36,8 @@ export function parseCsvRows (fileText) {
 
   function addRow ({ cells = [], errors }) {
     rowNumber++
-    if (cells.some((cell) => cell.trim())) rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 })
+    if (!cells.some((cell) => cell.trim())) return
+    rows.push({ rowNumber, cells: cells.map((cell) => cell.replace(PADDED_QUOTES_PATTERN, '$1')), hasQuoteError: errors.length > 0 })
     assertRowCount(rows.length - MAX_HEADER_ROW_NUMBER)
   }
 

@@ -8,8 +8,12 @@ const CHANNEL_SUFFIX_PATTERN = /\s*(?:VEVO|Official(?: YouTube)?(?: Channel)?)$/
 const BRACKETS_PATTERN = /[([【（][^)\]】）]*[)\]】）]/g
 const VIDEO_LABEL_PATTERN = /\b(?:official|video|audio|lyrics?|visuali[sz]er|remaster(?:ed)?|m\/?v|pv|hd|hq|4k)\b|公式|歌詞|가사|뮤직비디오/i
 const TRAILING_LABEL_PATTERN = /\s(?:official )?(?:music video|m\/?v)$|\sofficial (?:video|audio)$/i
-const SEPARATED_TITLE_PATTERN = /^(.+?) [-–—_|/] (.+?)(?: \| .*)?$/
-const QUOTED_TITLE_PATTERN = /^(.+?)(?: [-–—])?(?: ?[「『]| ["“'‘])(.+)[」』"”'’]$/
+// Artist「Song」, Artist - Song and Artist 'Song', in the order that they are tried.
+const TITLE_PATTERNS = [
+  /^(.+?)(?: [-–—])? ?[「『](.+?)[」』]/,
+  /^(.+?) [-–—_|/] (.+?)(?: \| .*)?$/,
+  /^(.+?) ["“'‘](.+)["”'’]$/
+]
 
 /** Returns 'privateVideo' or 'deletedVideo' for an item that has no owner channel, else null. */
 export function getUnavailableReason ({ title, videoOwnerChannelTitle }) {
@@ -31,7 +35,7 @@ function parseTopicVideo ({ title, videoOwnerChannelTitle: channelTitle }) {
 function parseVideoTitle ({ title: videoTitle, videoOwnerChannelTitle: channelTitle }) {
   const unlabelledTitle = videoTitle.replace(BRACKETS_PATTERN, (text) => VIDEO_LABEL_PATTERN.test(text) ? ' ' : text)
   const text = getExcerpt(unlabelledTitle).replace(TRAILING_LABEL_PATTERN, '')
-  const [, artist, title] = text.match(QUOTED_TITLE_PATTERN) ?? text.match(SEPARATED_TITLE_PATTERN) ?? []
+  const [, artist, title] = TITLE_PATTERNS.map((pattern) => text.match(pattern)).find(Boolean) ?? []
   if (artist) return { artist, title, isOrderUncertain: true }
   return { artist: channelTitle.replace(CHANNEL_SUFFIX_PATTERN, ''), title: text || videoTitle }
 }
