@@ -1,0 +1,78 @@
+// The column mapping and the encoding of a previewed CSV file.
+
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { FramedSection } from '#booth/components/common/framed-section.jsx'
+import { CheckRow, ListRow } from '#booth/components/common/list-row.jsx'
+import { SheetRows } from '#booth/components/common/menu-sheet.jsx'
+import { Sheet } from '#booth/components/common/sheet.jsx'
+import { assignColumn, CSV_ENCODINGS, CSV_FIELDS, REQUIRED_CSV_FIELDS } from '#shared/imports/csv-file.js'
+
+/** A row that opens a sheet with options, `[{ value, label, detail? }]`. */
+function ChoiceRow ({ label, options, selectedValue, onChange, ...rowProps }) {
+  const [isOpen, setIsOpen] = useState(false)
+
+  function selectValue (value) {
+    setIsOpen(false)
+    if (value !== selectedValue) onChange(value)
+  }
+
+  return (
+    <>
+      <ListRow label={label} onPress={() => setIsOpen(true)} {...rowProps} />
+      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <SheetRows>
+          {options.map(({ value, ...optionProps }) => (
+            <CheckRow key={String(value)} role='radio' isChecked={value === selectedValue} onPress={() => selectValue(value)} {...optionProps} />
+          ))}
+        </SheetRows>
+      </Sheet>
+    </>
+  )
+}
+
+function ColumnRow ({ field, preview: { columns, columnMapping }, isDisabled, onChange }) {
+  const { t } = useTranslation()
+  const isRequired = REQUIRED_CSV_FIELDS.includes(field)
+  const selectedIndex = columnMapping[field] ?? null
+  const unmappedLabel = t(isRequired ? 'imports.csv.chooseColumn' : 'imports.csv.noColumn')
+  const columnOptions = columns.map(({ name, sampleValue }, columnIndex) => (
+    { value: columnIndex, label: name || t('imports.csv.columnNumber', { number: columnIndex + 1 }), detail: sampleValue }
+  ))
+  return (
+    <ChoiceRow
+      label={t(`imports.fields.${field}`)}
+      value={columnOptions[selectedIndex]?.label ?? unmappedLabel}
+      color={isRequired && selectedIndex === null ? 'accentText' : 'text'}
+      options={isRequired ? columnOptions : [{ value: null, label: unmappedLabel }, ...columnOptions]}
+      selectedValue={selectedIndex}
+      isDisabled={isDisabled}
+      onChange={(columnIndex) => onChange({ columnMapping: assignColumn({ columnMapping, field, columnIndex }) })}
+    />
+  )
+}
+
+/** encoding is the owner's choice, or null. onChange receives `{ columnMapping }` or `{ encoding }`. */
+export function CsvSettings ({ preview, encoding, isDisabled, onChange }) {
+  const { t } = useTranslation()
+  const encodingOptions = CSV_ENCODINGS.map((name) => ({ value: name, label: name, detail: t(`imports.encodings.${name}`) }))
+  return (
+    <>
+      <FramedSection title={t('imports.csv.columns')} hasRows>
+        {CSV_FIELDS.map((field) => <ColumnRow key={field} field={field} preview={preview} isDisabled={isDisabled} onChange={onChange} />)}
+      </FramedSection>
+      <FramedSection title={t('imports.csv.text')} hasRows>
+        <ChoiceRow
+          label={t('imports.csv.encoding')}
+          detail={t('imports.csv.encodingHint')}
+          value={preview.encoding}
+          options={[{ value: null, label: t('imports.csv.detectEncoding') }, ...encodingOptions]}
+          selectedValue={encoding}
+          isDisabled={isDisabled}
+          onChange={(name) => onChange({ encoding: name })}
+        />
+      </FramedSection>
+    </>
+  )
+}

@@ -1,0 +1,147 @@
+import { readFileSync } from 'node:fs'
+
+import { expect } from '@playwright/test'
+
+import { CATALOG_ALBUMS } from '#dev/catalog/albums.js'
+import { getBoothPath } from '#shared/documents/paths.js'
+import { openBooth, openBoothPath, test } from '#test/e2e/support/pages.js'
+import { context, fetchBoothDocument } from '#test/support/backend.js'
+import { createTestBooth } from '#test/support/booths.js'
+import { APPLE_PLAYLIST_LINK, formatNumberedCsv, startCsvImport, startYoutubeImport } from '#test/support/imports.js'
+
+import { captureBoothScreen } from './capture.js'
+
+const LONG_FILE_NAME = 'Side B listening bar, the whole wall and the back room (final, January).csv'
+const COLLECTION_CSV = [
+  'Artist,Album,Year,Genre,BPM,Shelf,Barcode',
+  ...CATALOG_ALBUMS.slice(0, 12).map(({ artist, title, year, genre, bpm }, index) => `${artist},${title},${year},${genre},${bpm},J-${index + 1},`),
+  ',Diamond Life,1984,,,,',
+  'Earth, Wind & Fire,I Am,1979,,,,',
+  'The Orchestra of the Eighteenth Century and Friends,Music for a Very Long Evening in Four Parts,1981,,,,5.01696E+12'
+].join('\n')
+
+function getButton (page, name) {
+  return page.getByRole('button', { name })
+}
+
+async function captureState ({ page, name, text }) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
+  await captureBoothScreen({ page, name: `import-${name}` })
+}
+
+async function chooseFile ({ page, name, buffer }) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, /Choose (a|another) file/).click()])
+  await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer })
+}
+
+test('CSV file, preview and column mapping', async ({ page }) => {
+  const { ownerClient } = await createTestBooth()
+  await openBooth({ page, account: ownerClient, path: '/add/csv' })
+  await captureState({ page, name: 'csv-empty', text: 'Bring your collection' })
+
+  await chooseFile({ page, name: 'font.otf', buffer: readFileSync('assets/fonts/DepartureMono-Regular.otf') })
+  await captureState({ page, name: 'csv-refused', text: 'That isn’t a CSV file' })
+
+  await chooseFile({ page, name: 'no-header.csv', buffer: readFileSync('test/fixtures/csv/no-header.csv') })
+  await captureState({ page, name: 'csv-unmapped', text: 'Choose which columns' })
+  await getButton(page, /^Artist/).click()
+  await captureState({ page, name: 'csv-column-sheet', text: 'Alice Coltrane' })
+  await page.getByRole('radio', { name: /Alice Coltrane/ }).click()
+  await getButton(page, /^Album title/).click()
+  await page.getByRole('radio', { name: /Journey/ }).click()
+  await expect(getButton(page, 'Import 2 records')).toBeEnabled()
+  await getButton(page, /^Encoding/).click()
+  await captureState({ page, name: 'csv-encoding-sheet', text: 'Korean Excel' })
+  await page.getByRole('radio', { name: /Windows-1252/ }).click()
+  await expect(getButton(page, /^Encoding.*Windows-1252/)).toBeEnabled()
+
+  await chooseFile({ page, name: LONG_FILE_NAME, buffer: Buffer.from(COLLECTION_CSV) })
+  await captureState({ page, name: 'csv-preview', text: 'Records · 13' })
+  await page.getByText('the spreadsheet rounded it').scrollIntoViewIfNeeded()
+  await captureState({ page, name: 'csv-preview-problems', text: 'Will be skipped · 2' })
+
+  await getButton(page, 'Import 13 records').click()
+  await captureState({ page, name: 'csv-done', text: 'Left out' })
+  await getButton(page, 'Remove from history').scrollIntoViewIfNeeded()
+  await captureState({ page, name: 'csv-done-end', text: 'No cover or tracks · 1' })
+  await getButton(page, 'Show all 13').click()
+  await captureState({ page, name: 'added-list', text: 'Time Out' })
+})
+
+test('YouTube link, account and unmatched songs', async ({ page }) => {
+  const setSignInOutcome = (outcome) => page.evaluate((value) => { globalThis.cueslipPreview.adapters.youtubeAuth.outcome = value }, outcome)
+  const { ownerClient } = await createTestBooth()
+  await openBooth({ page, account: ownerClient, path: '/add/playlist/youtube' })
+  await captureState({ page, name: 'youtube-empty', text: 'Connect YouTube' })
+
+  await page.getByLabel('Playlist link').fill('https://music.youtube.com/playlist?list=PLcity-pop-drive')
+  await getButton(page, 'Import playlist').click()
+  await expect(page.getByText('That playlist is private')).toBeVisible()
+  await setSignInOutcome('denied')
+  await getButton(page, 'Connect YouTube').click()
+  await captureState({ page, name: 'youtube-refused', text: 'Google didn’t allow access' })
+
+  await setSignInOutcome('granted')
+  await getButton(page, 'Connect YouTube').click()
+  await page.getByRole('radio', { name: /Friday Warm-Up/ }).click()
+  await captureState({ page, name: 'youtube-account', text: 'Disconnect this account' })
+
+  await getButton(page, 'Import playlist').click()
+  await captureState({ page, name: 'youtube-done', text: 'Left out' })
+  await getButton(page, /Demo No. 4/).click()
+  await captureState({ page, name: 'fix-sheet', text: 'Which album is' })
+  await page.getByLabel('Album title').fill('Basement Demos')
+  await getButton(page, 'Add to crate').click()
+  await expect(page.getByText('Unmatched songs · 1')).toBeVisible()
+})
+
+test('Apple Music on the free plan, online and offline', async ({ page }) => {
+  const { ownerClient } = await createTestBooth({ recordCount: 47 })
+  await openBooth({ page, account: ownerClient, path: '/add/playlist/apple' })
+  await captureState({ page, name: 'apple-free', text: 'includes one Apple Music import' })
+
+  await page.getByLabel('Playlist link').fill(APPLE_PLAYLIST_LINK)
+  await getButton(page, 'Import playlist').click()
+  await captureState({ page, name: 'over-limit', text: 'didn’t fit' })
+  await getButton(page, /^Show all/).click()
+  await captureState({ page, name: 'over-limit-list', text: 'Blue Train' })
+
+  await openBoothPath({ page, path: '/add/playlist/apple' })
+  await captureState({ page, name: 'apple-locked', text: 'You have used the free Apple Music import' })
+  await page.context().setOffline(true)
+  await captureState({ page, name: 'offline', text: 'Importing needs a connection' })
+})
+
+test('progress, stop, failure and history', async ({ page }) => {
+  const { boothId, ownerClient } = await createTestBooth({ plan: 'pro' })
+  const updateImport = (importId, fields) => context.firestore.doc(getBoothPath(boothId, 'imports', importId)).update(fields)
+  const waitUntilDone = (importId) => expect.poll(() => fetchBoothDocument(boothId, 'imports', importId), { timeout: 60_000 }).toMatchObject({ status: 'done' })
+  await openBooth({ page, account: ownerClient, path: '/imports' })
+  await captureState({ page, name: 'history-empty', text: 'No imports yet' })
+
+  const failedId = await startCsvImport({ ownerClient, fileName: LONG_FILE_NAME, text: formatNumberedCsv(2) })
+  const cancelledId = await startYoutubeImport({ ownerClient })
+  const runningId = await startCsvImport({ ownerClient, text: COLLECTION_CSV })
+  await Promise.all([failedId, cancelledId, runningId].map(waitUntilDone))
+  // The local catalog answers too quickly to photograph an import midway, so finished ones are set back.
+  await updateImport(failedId, { status: 'failed' })
+  await updateImport(cancelledId, { status: 'cancelled' })
+  await updateImport(runningId, { status: 'running', 'itemCounts.added': 480, matchedLookupCount: 311 })
+  await captureState({ page, name: 'history', text: '312 / 480' })
+
+  await openBoothPath({ page, path: `/imports/${failedId}` })
+  await captureState({ page, name: 'failed', text: 'stopped before it finished' })
+  await openBoothPath({ page, path: `/imports/${cancelledId}` })
+  await captureState({ page, name: 'cancelled', text: 'You stopped this import' })
+  await getButton(page, 'Resume').click()
+  await waitUntilDone(cancelledId)
+  await openBoothPath({ page, path: '/imports/unknown' })
+  await captureState({ page, name: 'missing', text: 'No longer listed' })
+
+  await openBoothPath({ page, path: '/crate' })
+  await captureState({ page, name: 'strip', text: '312 / 480' })
+  await getButton(page, /Finding covers and tracks/).click()
+  await captureState({ page, name: 'progress', text: 'All 480 are in your crate already' })
+  await getButton(page, 'Stop import').click()
+  await captureState({ page, name: 'stop-sheet', text: 'Stop this import?' })
+})
