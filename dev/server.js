@@ -1,5 +1,6 @@
-// Usage: node dev/server.js BASE_PORT
+// Usage: node dev/server.js BASE_PORT [--demo]
 // Runs the local catalog, every function and the guest page in one process.
+// --demo seeds the demo booths and runs the scheduled jobs, which tests call themselves.
 
 import './functions/silence-debug-log.js'
 
@@ -10,11 +11,13 @@ import { getProviderSettings } from '#functions/providers/provider-settings.js'
 import { DEV_PROJECT_ID, getPorts } from './addresses.js'
 import { startCatalogServer } from './catalog/start-catalog-server.js'
 import { host } from './environment.js'
+import { createAdjustableClock } from './functions/adjustable-clock.js'
 import { createDevFunctions } from './functions/create-dev-functions.js'
 import { createFunctionHost } from './functions/function-host.js'
 import { createLocalBackend } from './functions/local-backend.js'
 import { subscribeToTriggers } from './functions/trigger-runner.js'
 import { buildDevGuestPage } from './guest/build-dev-guest-page.js'
+import { seedDemo } from './seed/seed-demo.js'
 
 const SCHEDULER_INTERVAL_MS = 15_000
 
@@ -22,10 +25,16 @@ const ports = getPorts(Number(process.argv[2]))
 const catalog = await startCatalogServer({ host, port: ports.catalog })
 const providerSettings = process.env.CUESLIP_PROVIDERS === 'live' ? getProviderSettings(process.env) : catalog.providerSettings
 const guestPage = await buildDevGuestPage({ ports })
-const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings, guestPage })
+const clock = createAdjustableClock()
+const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings, guestPage, getNowMs: clock.getNowMs })
 const { context, functions } = backend
 
 subscribeToTriggers(backend)
-setInterval(() => functions.runScheduledJobs.run().catch(console.error), SCHEDULER_INTERVAL_MS)
 createFunctionHost({ ...functions, ...createDevFunctions({ context }) }).listen(ports.functions, host)
 express().use((request, response) => functions.serveGuestPage(request, response)).listen(ports.guest, host)
+
+if (process.argv.includes('--demo')) {
+  // The scheduler starts afterwards, or it would end the seed's past nights as idle.
+  await seedDemo({ backend, clock, ports })
+  setInterval(() => functions.runScheduledJobs.run().catch(console.error), SCHEDULER_INTERVAL_MS)
+}

@@ -1,10 +1,8 @@
 // `npm run dev`: the emulators, the dev server, the demo data and Metro.
 
-import { once } from 'node:events'
-
 import { getPorts } from './addresses.js'
 import { applyEmulatorEnvironment, devBasePort, host } from './environment.js'
-import { startChild, startService, superviseChildren } from './processes/child-processes.js'
+import { startService, superviseChildren } from './processes/child-processes.js'
 import { startEmulators } from './processes/emulators.js'
 import { assertPortsFree, waitForPort } from './processes/tcp-ports.js'
 
@@ -28,24 +26,15 @@ async function compilePreview () {
   if (!response.ok) throw new Error(`Metro answered status=${response.status} for the preview bundle: ${body}`)
 }
 
-async function startBackend () {
-  await startEmulators(ports)
-  startService({
-    name: 'Dev server',
-    command: process.execPath,
-    args: ['--watch', '--watch-preserve-output', 'dev/server.js', String(devBasePort)]
-  })
-  await waitForPort(ports.guest)
-}
-
 await superviseChildren(async () => {
   applyEmulatorEnvironment(ports)
   await assertPortsFree([ports.metro, ports.guest, ports.functions, ports.catalog])
   console.log('Starting the emulators and compiling the app. The first start takes a minute or two.')
   startMetro()
-  await Promise.all([startBackend(), compilePreview()])
-
-  const [exitCode] = await once(startChild({ command: process.execPath, args: ['dev/seed/seed.js', String(devBasePort)] }), 'exit')
-  if (exitCode !== 0) throw new Error(`Seeding exited with exitCode=${exitCode}`)
-  console.log('Press Ctrl-C to stop.')
+  await Promise.all([startEmulators(ports), compilePreview()])
+  startService({
+    name: 'Dev server',
+    command: process.execPath,
+    args: ['--watch', '--watch-preserve-output', 'dev/server.js', String(devBasePort), '--demo']
+  })
 })

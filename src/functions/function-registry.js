@@ -3,6 +3,7 @@
 import { boothFunctions } from './booths/booth-functions.js'
 import { crateFunctions } from './crate/crate-functions.js'
 import { cueFunctions } from './cues/cue-functions.js'
+import { guestServerFunctions } from './guest-server/guest-server-functions.js'
 import { guestFunctions } from './guests/guest-functions.js'
 import { heartFunctions } from './hearts/heart-functions.js'
 import { imageFunctions } from './images/image-functions.js'
@@ -13,8 +14,8 @@ import { sessionFunctions } from './sessions/session-functions.js'
 import { staffFunctions } from './staff/staff-functions.js'
 
 const SUBJECTS = [
-  boothFunctions, crateFunctions, cueFunctions, guestFunctions, heartFunctions, imageFunctions, importFunctions,
-  lookupFunctions, planFunctions, sessionFunctions, staffFunctions
+  boothFunctions, crateFunctions, cueFunctions, guestFunctions, guestServerFunctions, heartFunctions, imageFunctions,
+  importFunctions, lookupFunctions, planFunctions, sessionFunctions, staffFunctions
 ]
 
 /** By function name: `{ access, schema, handler({ context, caller, input }), options?, maxPayloadBytes? }`. */

@@ -4,19 +4,13 @@ import { randomUUID } from 'node:crypto'
 
 import { startCatalogServer } from '#dev/catalog/start-catalog-server.js'
 import { host } from '#dev/environment.js'
+import { createAdjustableClock } from '#dev/functions/adjustable-clock.js'
 import { createLocalBackend } from '#dev/functions/local-backend.js'
 import { createLocalAccountClient, createLocalGuestClient } from '#dev/functions/local-clients.js'
 import { fetchDocument, fetchQueryDocuments } from '#functions/common/documents.js'
 import { getBoothPath } from '#shared/documents/paths.js'
 
-let clockOffsetMs = 0
-
-/** The server's clock. It keeps running after it is moved. */
-export const clock = {
-  getNowMs: () => Date.now() + clockOffsetMs,
-  setNowMs (nowMs) { clockOffsetMs = nowMs - Date.now() },
-  advanceByMs (durationMs) { clockOffsetMs += durationMs }
-}
+export const clock = createAdjustableClock()
 
 export const catalog = await startCatalogServer({ host, port: 0 })
 
