@@ -18,15 +18,23 @@ export function BarcodeScreen () {
   const addedCount = scans.filter((scan) => scan.status === 'added').length
   useDiscardGuard(scans.some((scan) => scan.status === 'queued' || scan.status === 'failed'))
 
+  const inputs = (
+    <>
+      <Viewfinder onScan={handleDetection} />
+      <BarcodeForm style={styles.form} onSubmit={addScan} />
+    </>
+  )
+
   return (
     <Screen title={t('add.barcode.title')} titleDetail={addedCount > 0 && `+${addedCount}`}>
-      <Viewfinder onScan={handleDetection} />
       <FlatList
         data={scans}
         keyExtractor={(scan) => scan.barcode}
         renderItem={({ item: scan }) => <ScanRow scan={scan} onRetry={addScan} onRemove={removeScan} />}
-        ListHeaderComponent={<BarcodeForm style={styles.form} onSubmit={addScan} />}
+        ListHeaderComponent={inputs}
         ListEmptyComponent={<EmptyState title={t('add.barcode.empty.title')} text={t('add.barcode.empty.text')} />}
+        // Android would otherwise detach the camera's surface when it scrolls out of view.
+        removeClippedSubviews={false}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'

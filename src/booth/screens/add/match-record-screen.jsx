@@ -3,29 +3,27 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
-import { generatePath, useNavigate, useParams } from 'react-router-native'
+import { useDispatch } from 'react-redux'
+import { generatePath, useNavigate } from 'react-router-native'
 
 import { CatalogSearch } from '#booth/components/add/catalog-search.jsx'
 import { MatchSheet } from '#booth/components/add/match-sheet.jsx'
-import { Banner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
+import { RouteRecord } from '#booth/components/record/route-record.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { PATHS } from '#booth/routes.js'
 import { updateRecord } from '#booth/store/crate-edits.js'
-import { selectRecordById } from '#booth/store/crate.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
-export function MatchRecordScreen () {
+function RecordMatcher ({ record }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
-  const { recordId } = useParams()
-  const record = useSelector((state) => selectRecordById(state, recordId))
+  const recordId = record.id
   const [sheet, setSheet] = useState({ candidate: null, isOpen: false })
 
   const [applyMatch] = useAsyncAction(async (fields) => {
@@ -34,7 +32,6 @@ export function MatchRecordScreen () {
     navigate(-1)
   })
 
-  if (!record) return <Screen title={t('add.match.title')}><Banner text={t('errors.RECORD_NOT_FOUND')} /></Screen>
   return (
     <Screen title={t('add.match.title')}>
       <RecordRow isFramed record={record} style={styles.record} />
@@ -48,6 +45,10 @@ export function MatchRecordScreen () {
       {sheet.candidate && <MatchSheet {...sheet} record={record} onConfirm={applyMatch} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </Screen>
   )
+}
+
+export function MatchRecordScreen () {
+  return <RouteRecord Content={RecordMatcher} />
 }
 
 const styles = StyleSheet.create({

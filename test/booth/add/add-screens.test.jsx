@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+
+import { PATHS } from '#booth/routes.js'
+import { selectRecords } from '#booth/store/crate.js'
+import { createOwnerClient } from '#test/booth/support/clients.js'
+import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
+
+// "Kind of Blue" in the local catalog.
+const EAN_13 = '0400000010014'
+const UPC_A = '400000010014'
+const UNKNOWN_BARCODE = '4006381333931'
+
+async function openScreen ({ path, recordFields, statusAfterRequest = 'granted' }) {
+  const client = await createOwnerClient()
+  if (recordFields) await client.backend.callFunction('addRecord', { operationId: 'add', recordId: 'first', fields: recordFields })
+  const adapters = createTestAdapters(client)
+  adapters.barcodeScanner.setPermission({ statusAfterRequest })
+  const { store, openPath } = renderBooth({ client, adapters })
+  await screen.findByRole('tab', { name: 'Crate' })
+  openPath(path)
+  return { adapters, getRecords: () => selectRecords(store.getState()) }
+}
+
+async function openScanner (options) {
+  const app = await openScreen({ path: PATHS.barcode, ...options })
+  await screen.findByRole('switch', { name: 'Flashlight' })
+  return { ...app, scanBarcode: (text) => act(() => app.adapters.barcodeScanner.scanBarcode(text)) }
+}
+
+test('a sleeve that stays in view is added once, with one haptic', async () => {
+  const { adapters, getRecords, scanBarcode } = await openScanner()
+
+  for (const text of [EAN_13, UPC_A, EAN_13]) scanBarcode(text)
+
+  await screen.findByText('Added')
+  expect(getRecords()).toMatchObject([{ title: 'Kind of Blue', barcode: EAN_13, source: 'barcode' }])
+  expect(adapters.haptics.playedPatterns).toEqual(['success'])
+})
+
+test('scanning a record that was typed in says that it is already in the crate', async () => {
+  const { scanBarcode } = await openScanner({ recordFields: { artist: 'Miles Davis', title: 'Kind of Blue' } })
+
+  scanBarcode(UPC_A)
+
+  expect(await screen.findByText('Already in your crate')).toBeOnTheScreen()
+})
+
+test('an offline scan is added when the connection returns', async () => {
+  const { adapters, scanBarcode } = await openScanner()
+  act(() => adapters.network.setHasNetwork(false))
+  scanBarcode(EAN_13)
+  await screen.findByText('Waiting for a connection')
+
+  act(() => adapters.network.setHasNetwork(true))
+
+  expect(await screen.findByText('Added')).toBeOnTheScreen()
+})
+
+test('a barcode with no match is kept on the record that is typed in for it', async () => {
+  const { getRecords, scanBarcode } = await openScanner()
+  scanBarcode(UNKNOWN_BARCODE)
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Type in' }))
+  fireEvent.changeText(screen.getByLabelText('Artist'), 'House Band')
+  fireEvent.changeText(screen.getByLabelText('Album title'), 'Private Pressing')
+  await userEvent.press(screen.getByRole('button', { name: 'Add to crate' }))
+
+  await screen.findByText('Added')
+  expect(getRecords()).toMatchObject([{ title: 'Private Pressing', barcode: UNKNOWN_BARCODE }])
+})
+
+test('the flashlight switch lights the torch', async () => {
+  const { adapters } = await openScanner()
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Flashlight' }))
+
+  expect(adapters.barcodeScanner.isTorchOn()).toBe(true)
+})
+
+test('with the camera refused, a typed barcode adds its record', async () => {
+  await openScreen({ path: PATHS.barcode, statusAfterRequest: 'denied' })
+  await screen.findByRole('button', { name: 'Open settings' })
+
+  fireEvent.changeText(screen.getByLabelText('Or type the barcode'), '4 00000 01001 4')
+  await userEvent.press(screen.getByRole('button', { name: 'Look up barcode' }))
+
+  expect(await screen.findByText('Kind of Blue')).toBeOnTheScreen()
+})
+
+test('pressing a search result adds its album', async () => {
+  const { getRecords } = await openScreen({ path: PATHS.catalogSearch })
+
+  fireEvent.changeText(screen.getByLabelText('Artist or album'), 'sade')
+  await userEvent.press(await screen.findByRole('button', { name: 'Add Diamond Life by Sade' }))
+
+  await screen.findByText('In crate')
+  expect(getRecords()).toMatchObject([{ title: 'Diamond Life', source: 'search' }])
+})
+
+test('choosing a match fills in the record and keeps the typed title', async () => {
+  const { getRecords } = await openScreen({ path: '/records/first/match', recordFields: { artist: 'Sade', title: 'Diamond' } })
+
+  await userEvent.press(await screen.findByText('Diamond Life'))
+  await userEvent.press(await screen.findByRole('button', { name: 'Use this match' }))
+
+  await screen.findByText('Record updated.')
+  expect(getRecords()).toMatchObject([{ title: 'Diamond', year: 1984, enrichmentStatus: 'matched' }])
+})
