@@ -39,6 +39,7 @@ export function finishCue (request) {
   })
 }
 
+/** A cue that another device has passed already still takes the reply. */
 export function passCue (request) {
   return runCueAction(request, ({ scope, cue, cueRef }) => {
     assertCueStatus({ cue, expectedStatuses: ['waiting', 'passed'] })

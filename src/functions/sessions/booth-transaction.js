@@ -2,6 +2,9 @@
 
 import { getBoothPath, getPlaybackPath, getQueueEntriesPath } from '#shared/documents/paths.js'
 
+// Ten simultaneous cues from one guest can use all 5 attempts of the SDK's default.
+const TRANSACTION_OPTIONS = { maxAttempts: 8 }
+
 export function getBoothRefs ({ context, boothId }) {
   const { firestore } = context
   const booth = firestore.doc(getBoothPath(boothId))
@@ -27,5 +30,5 @@ export function getBoothRefs ({ context, boothId }) {
 /** Runs updateBooth in a transaction. Its argument, `{ transaction, refs, nowMs }`, is what helpers call `scope`. */
 export function runBoothTransaction ({ context, boothId }, updateBooth) {
   const refs = getBoothRefs({ context, boothId })
-  return context.firestore.runTransaction((transaction) => updateBooth({ transaction, refs, nowMs: context.getNowMs() }))
+  return context.firestore.runTransaction((transaction) => updateBooth({ transaction, refs, nowMs: context.getNowMs() }), TRANSACTION_OPTIONS)
 }

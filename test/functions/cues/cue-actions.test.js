@@ -56,6 +56,14 @@ test('passCue stores the reason and the reply', async () => {
   expect(await fetchCue()).toMatchObject({ status: 'passed', passReason: 'operator', reply: 'That side skips' })
 })
 
+test('deleting a record passes its waiting cue', async () => {
+  const { ownerClient, recordIds, fetchCue } = await createQueue()
+
+  await ownerClient.deleteRecords({ operationId: 'deletion', recordIds: [recordIds[0]] })
+
+  expect(await fetchCue()).toMatchObject({ status: 'passed', passReason: 'recordDeleted' })
+})
+
 test('replyToCue leaves the cue waiting', async () => {
   const { ownerClient, cueId, fetchCue } = await createQueue()
 
