@@ -6,7 +6,7 @@ import { COLLECTION_NAMES, crateSlice, documentsReceived, selectCollection } fro
 import { editsUpserted } from '#booth/store/edit-queue.js'
 
 // Collects the changes of a running import into one save.
-const SAVE_DELAY_MS = 2000
+export const SAVE_DELAY_MS = 2000
 
 /**
  * Loads the cached crate and the queued edits into store, then saves the crate's changes until signal aborts.

@@ -7,6 +7,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { CheckMark } from '#booth/components/common/list-row.jsx'
 import { RecordRow } from '#booth/components/common/record-row.jsx'
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { selectReadOnlyRecordIds } from '#booth/store/crate.js'
 import { selectPlayingCue } from '#booth/store/queue.js'
 import { getMatchedTrack } from '#shared/search/matched-track.js'
@@ -16,12 +17,15 @@ import { SPACE } from '#shared/theme/tokens.js'
 /** isChecked is undefined outside selection mode. A record that matches query by a track shows that track. */
 export const CrateRow = memo(function CrateRow ({ record, query, isChecked, onPress, onLongPress }) {
   const { t } = useTranslation()
+  const { isCompact } = useLayout()
+  const isSelectable = isChecked !== undefined
   const isPlaying = useSelector((state) => selectPlayingCue(state)?.recordId === record.id)
   const isReadOnly = useSelector((state) => selectReadOnlyRecordIds(state).has(record.id))
 
   const matchedTrack = query ? getMatchedTrack({ record, query }) : null
   const detail = formatDetails(matchedTrack ? [`${matchedTrack.position} ${matchedTrack.title}`, record.artist] : [record.artist, record.year])
-  const captions = [record.bpm && t('common.bpm', { bpm: Math.round(record.bpm) }), record.shelfLocation].filter(Boolean)
+  // In a compact pane the check box takes the width of the captions.
+  const captions = isCompact && isSelectable ? [] : [record.bpm && t('common.bpm', { bpm: Math.round(record.bpm) }), record.shelfLocation].filter(Boolean)
   const statuses = [
     isPlaying && { icon: 'volume-high', color: 'accentText', label: t('crate.status.playing') },
     !record.isAvailable && { icon: 'eye-off-outline', color: 'textMuted', label: t('crate.status.hidden') },
@@ -34,7 +38,7 @@ export const CrateRow = memo(function CrateRow ({ record, query, isChecked, onPr
       detail={detail}
       titleColor={isPlaying ? 'accentText' : 'text'}
       aria-label={[record.title, detail, ...captions, ...statuses.map((status) => status.label)].join(', ')}
-      {...(isChecked !== undefined && { role: 'checkbox', 'aria-checked': isChecked, leading: <CheckMark isChecked={isChecked} /> })}
+      {...(isSelectable && { role: 'checkbox', 'aria-checked': isChecked, leading: <CheckMark isChecked={isChecked} /> })}
       trailing={
         <View style={styles.trailing}>
           <View style={styles.statuses}>

@@ -79,7 +79,7 @@ export function IndexScrubber ({ sections, onSelect }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { justifyContent: 'center', marginLeft: -SPACE.sm, marginVertical: SPACE.sm },
+  column: { justifyContent: 'center', marginLeft: -SPACE.sm, marginRight: 2, marginVertical: SPACE.sm },
   // With the strip as the only touch target, locationY is always relative to it.
   strip: { width: STRIP_WIDTH, pointerEvents: 'box-only', backgroundColor: colors.background },
   label: { position: 'absolute', width: STRIP_WIDTH, userSelect: 'none' },

@@ -39,9 +39,7 @@ export function ListToolbar ({ view: { listParams, setListParams }, searchAccess
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.sorts}>
           <ChipGroup label={t('crate.list.sortBy')} isLabelHidden options={sortOptions} value={listParams.sort} onChange={(sort) => setListParams({ sort })} />
         </ScrollView>
-        {onStartSelection && (
-          <IconButton icon='checkbox-multiple-marked-outline' label={t('crate.selection.start')} color='textMuted' style={styles.selectButton} onPress={onStartSelection} />
-        )}
+        {onStartSelection && <IconButton icon='checkbox-multiple-marked-outline' label={t('crate.selection.start')} color='textMuted' onPress={onStartSelection} />}
       </View>
       <FilterChips listParams={listParams} setListParams={setListParams} />
     </View>
@@ -51,7 +49,6 @@ export function ListToolbar ({ view: { listParams, setListParams }, searchAccess
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACE.lg },
   sortRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 6, paddingBottom: SPACE.xs },
-  sorts: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
-  selectButton: { marginRight: 6 },
+  sorts: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACE.lg },
   filters: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }
 })

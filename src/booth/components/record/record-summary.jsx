@@ -13,13 +13,15 @@ import { SPACE } from '#shared/theme/tokens.js'
 
 const COVER_SIZE = 176
 const COMPACT_COVER_SIZE = 140
+// A longer value, such as a shelf location in words, does not fit beside the cover in the display font.
+const MAX_HEADLINE_LENGTH = 5
 
 function Figure ({ label, value }) {
   if (!value) return null
   return (
     <View accessible>
       <AppText variant='label' color='textMuted'>{label}</AppText>
-      <AppText variant='headline' numberOfLines={2}>{value}</AppText>
+      <AppText variant={String(value).length > MAX_HEADLINE_LENGTH ? 'secondaryStrong' : 'headline'}>{value}</AppText>
     </View>
   )
 }

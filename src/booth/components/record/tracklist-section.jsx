@@ -44,5 +44,5 @@ export function TracklistSection ({ record: { id: recordId, tracks }, onEdit }) 
 
 const useStyles = createStylesHook((colors) => ({
   sideEnd: { marginBottom: SPACE.xs, paddingBottom: SPACE.xs, borderBottomWidth: 1, borderColor: colors.divider },
-  actions: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm }
+  actions: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }
 }))

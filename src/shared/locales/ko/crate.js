@@ -8,7 +8,7 @@ export default {
     goToCrate: '음반 목록으로'
   },
   notLoaded: {
-    title: '음반 목록을 못 불러왔어요',
+    title: '불러오지 못했어요',
     offline: '한 번만 연결해서 내려받으면 오프라인에서도 열려요.',
     error: '서버가 응답하지 않아요. 자동으로 다시 시도하고 있어요.'
   },
