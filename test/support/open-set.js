@@ -1,12 +1,8 @@
-// Sets in a known state.
+import { createTestSet } from './sets.js'
 
-import { randomUUID } from 'node:crypto'
-
-/** Creates a set of recordIds and opens it to guests. Returns its id. */
-export async function openNewSet ({ ownerClient, recordIds }) {
-  const setId = randomUUID()
-  await ownerClient.createSet({ operationId: randomUUID(), setId, name: 'Tonight' })
-  if (recordIds.length > 0) await ownerClient.addSetRecords({ operationId: randomUUID(), setId, recordIds })
-  await ownerClient.openSet({ setId })
+/** Creates a set of recordIds in booth and opens it to guests. Returns its id. */
+export async function openNewSet ({ booth, recordIds }) {
+  const setId = await createTestSet({ boothId: booth.boothId, recordIds })
+  await booth.ownerClient.openSet({ setId })
   return setId
 }

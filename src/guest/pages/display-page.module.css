@@ -7,7 +7,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 3vmin 8vmin;
-  min-height: 100dvh;
+  min-height: 100vh;
   padding: 5vmin 6vmin;
   font-size: max(15px, 2.8vmin);
 }
@@ -18,7 +18,7 @@
 .artist { margin-top: -1vmin; font-size: max(15px, 3.4vmin); }
 .upNext > ol { margin-top: -1.2vmin; }
 .upNext li { display: flex; align-items: center; gap: 2.4vmin; padding: 1.2vmin 0; border-bottom: 1px solid var(--color-divider); }
-.invitation { display: flex; align-items: center; align-self: end; gap: 3vmin; }
+.invitation { --font-size-title: max(16px, 3vmin); display: flex; align-items: center; align-self: end; gap: 3vmin; }
 .qrCode { flex: none; width: max(112px, 26vmin); }
 .connection { position: absolute; top: 0; right: 0; text-shadow: none; }
 

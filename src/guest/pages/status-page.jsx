@@ -1,7 +1,9 @@
 import { mdiBellOffOutline, mdiBellRingOutline } from '@mdi/js'
+import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button, IconButton } from '#guest/components/common/button.jsx'
+import { NicknameSheet } from '#guest/components/common/nickname-sheet.jsx'
 import { BoothHeader } from '#guest/components/layout/booth-header.jsx'
 import { Page } from '#guest/components/layout/page.jsx'
 import { TabBar } from '#guest/components/layout/tab-bar.jsx'
@@ -11,8 +13,9 @@ import { GuestCues } from '#guest/components/status/guest-cues.jsx'
 import { PublicCueList } from '#guest/components/status/public-cue-list.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import { selectBooth } from '#guest/store/booth.js'
-import { preferencesChanged, selectIsChimeMuted } from '#guest/store/preferences.js'
+import { preferencesChanged, selectIsChimeMuted, selectNickname } from '#guest/store/preferences.js'
 import { selectNowPlaying, selectPlayedCues, selectQueueEntries } from '#guest/store/queue.js'
+import textStyles from '#guest/styles/text.module.css'
 import { formatClockTime } from '#shared/text/format.js'
 
 import styles from './status-page.module.css'
@@ -37,6 +40,19 @@ function HeaderActions () {
   )
 }
 
+function NicknameRow () {
+  const t = useTranslator()
+  const nickname = useSelector(selectNickname)
+  const [isEditing, setIsEditing] = useState(false)
+  return nickname && (
+    <div className={styles.nickname}>
+      <p className={textStyles.secondary}>{t('nickname.current', { nickname })}</p>
+      <Button onClick={() => setIsEditing(true)}>{t('nickname.change')}</Button>
+      {isEditing && <NicknameSheet onClose={() => setIsEditing(false)} />}
+    </div>
+  )
+}
+
 export function StatusPage () {
   const t = useTranslator()
   const { timeZone } = useSelector(selectBooth)
@@ -55,6 +71,7 @@ export function StatusPage () {
           cues={[...playedCues].reverse()}
           getRowLabel={(cue) => formatClockTime({ timeMs: cue.startedAtMs, timeZone })}
         />
+        <NicknameRow />
       </div>
     </Page>
   )

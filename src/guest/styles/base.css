@@ -28,8 +28,6 @@
   color-scheme: light dark;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
-  /* Keeps a focused control clear of the sticky search field and the dock. */
-  scroll-padding: 80px 0 200px;
 }
 
 *, ::before, ::after { box-sizing: border-box; margin: 0; padding: 0; }
@@ -58,6 +56,9 @@ button, input, textarea, select { border: 0; border-radius: 0; background: none;
 input, textarea, select { font-size: max(16px, 1rem); }
 ::placeholder { color: var(--color-text-muted); opacity: 1; }
 :focus-visible { outline: 2px solid currentcolor; outline-offset: 2px; }
+
+/* Keeps a focused control clear of the sticky search field and the dock. */
+main :is(a, button, input):not([role='search'] *) { scroll-margin: 80px 0 200px; }
 
 .visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
 

@@ -3,6 +3,7 @@
   --column-inset: max(var(--space-lg), (100% - var(--column-width)) / 2 + var(--space-lg));
   display: flex;
   flex-direction: column;
+  min-height: 100vh;
   min-height: 100dvh;
   outline: none;
 

@@ -1,4 +1,4 @@
-import { mdiDisc, mdiMessageOutline, mdiTicketConfirmationOutline } from '@mdi/js'
+import { mdiAlbum, mdiMessageOutline, mdiTicketConfirmationOutline } from '@mdi/js'
 import { Suspense } from 'react'
 import { useSelector } from 'react-redux'
 import { NavLink, useMatch } from 'react-router-dom'
@@ -34,7 +34,7 @@ export function TabBar ({ hasNowPlayingStrip = false }) {
     <>
       {hasNowPlayingStrip && <Suspense><NowPlayingStrip /></Suspense>}
       <nav aria-label={t('tabs.label')} className={styles.tabBar}>
-        <Tab to={{ pathname: PATHS.crate, search: isOnCrate ? '' : crateView.search }} icon={mdiDisc} label={t('tabs.crate')} />
+        <Tab to={{ pathname: PATHS.crate, search: isOnCrate ? '' : crateView.search }} icon={mdiAlbum} label={t('tabs.crate')} />
         <Tab to={PATHS.status} icon={mdiTicketConfirmationOutline} label={t('tabs.status')} />
         <Tab to={PATHS.chat} icon={mdiMessageOutline} label={t('tabs.chat')} unreadCount={unreadCount} />
       </nav>

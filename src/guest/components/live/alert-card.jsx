@@ -20,7 +20,7 @@ const ALERT_DURATION_MS = 8000
 /** By kind of alert, a function that returns `{ art, title, text, path }`. */
 const CONTENT_GETTERS = {
   playing: ({ cue }, t) => ({
-    art: <CoverWithDisc isSpinning record={cue} size='56px' />, title: t('alerts.playing'), text: cue.trackTitle ?? cue.title, path: PATHS.status
+    art: <CoverWithDisc isSpinning record={cue} size='88px' />, title: t('alerts.playing'), text: cue.trackTitle ?? cue.title, path: PATHS.status
   }),
   passed: ({ cue }, t) => ({
     art: <Cover record={cue} size={44} />, title: t(`status.passReasons.${cue.passReason}`), text: cue.reply ?? cue.title, path: PATHS.status

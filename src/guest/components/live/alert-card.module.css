@@ -30,14 +30,11 @@
   color: var(--color-on-accent);
 
   .title { font: var(--font-size-title) / 1.25 var(--font-display); }
+  .body { flex-direction: column; padding: var(--space-lg); text-align: center; text-wrap: balance; }
+  .text { margin-top: var(--space-xs); }
 }
 
-.card[data-kind='badges'] {
-  overflow: hidden;
-
-  .body { flex-direction: column; gap: var(--space-xl); padding: var(--space-xxl) var(--space-lg) var(--space-xl); text-align: center; }
-  .text { margin-top: var(--space-sm); }
-}
+.card[data-kind='badges'] .art { margin: var(--space-md) 0; }
 
 @keyframes drop {
   from { transform: translateY(-120%); }

@@ -1,6 +1,6 @@
 .slip {
   --tooth-size: 14px;
-  --slip-paper: var(--color-background-chrome);
+  --slip-paper: var(--color-divider);
   display: flex;
   flex-direction: column;
   gap: var(--space-md);
@@ -8,7 +8,7 @@
   background: var(--slip-paper);
   color: var(--color-text);
   /* The torn edge. */
-  mask: conic-gradient(from -45deg at bottom, transparent, var(--color-backdrop) 1deg 89deg, transparent 90deg) 50% / var(--tooth-size) 100%;
+  mask: conic-gradient(from -45deg at bottom, transparent, var(--color-backdrop) 1deg 89deg, transparent 90deg) 50% / var(--tooth-size) 100% repeat-x;
   animation: print 0.5s steps(10);
 
   &[data-status='waiting'] {

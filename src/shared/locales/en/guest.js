@@ -137,12 +137,12 @@ export default {
     },
     deepCut: {
       name: 'Deep Cut',
-      goal: 'Get a record played that was cued here once at most.',
+      goal: 'Dig out a record that has been cued here once or never.',
       praise: 'You dug out a record that few have asked for.'
     },
     crowdPleaser: {
       name: 'Crowd Pleaser',
-      goal: 'Get 10 hearts on one of your cues.',
+      goal: 'Get 10 hearts on one cue.',
       praise: 'The room loved your pick.'
     }
   },

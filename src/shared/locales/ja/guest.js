@@ -148,7 +148,7 @@ export default {
   },
   chat: {
     messages: 'メッセージ',
-    field: 'ブースにメッセージ',
+    field: 'メッセージ',
     send: '送信',
     unread: 'ここから未読',
     emptyTitle: 'ブースに話しかける',
