@@ -21,7 +21,8 @@ export function getPreviewUrl ({ baseUrl, track }) {
 // Every test file starts a catalog, and few request media, so both encoders load on first use.
 async function createCoverPng (album) {
   const { default: sharp } = await import('sharp')
-  const { backgroundColor, shapes } = getSleeve(album)
+  // The year makes the cover differ from the sleeve that the apps draw until a cover arrives.
+  const { backgroundColor, shapes } = getSleeve({ artist: album.artist, title: `${album.title} ${album.year}` })
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${COVER_SIZE}" height="${COVER_SIZE}" viewBox="0 0 ${SLEEVE_SIZE} ${SLEEVE_SIZE}">
     <rect width="100%" height="100%" fill="${backgroundColor}"/>
     ${shapes.map(({ path, color }) => `<path d="${path}" fill="${color}"/>`).join('')}

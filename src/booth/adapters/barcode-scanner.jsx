@@ -30,7 +30,7 @@ function ScannerView ({ camera, isActive, isTorchOn, style, onScan, onError }) {
       device={camera}
       outputs={[scannerOutput]}
       isActive={isActive}
-      // CameraX rejects a torch change unless the session runs, and each stop turns the torch off.
+      // The library sets the torch only when this prop changes, and a stopped session cannot hold it on.
       torchMode={isRunning && camera.hasTorch ? torchMode : undefined}
       getInitialZoom={() => Math.min(INITIAL_ZOOM, camera.maxZoom)}
       enableNativeZoomGesture

@@ -18,12 +18,15 @@ function isTranslatedTrack ({ track, candidate }) {
 
 /** Of two candidates with one title, such as a theme and its reprise, the one nearer to trackIndex wins. */
 function getSameTrack ({ track, trackIndex, candidates }) {
+  const sameIndexCandidate = candidates[trackIndex]
+  if (sameIndexCandidate && getTitleScore(track, sameIndexCandidate) === 1) return sameIndexCandidate
+
   const [bestMatch] = candidates
     .map((candidate, index) => ({ candidate, score: getTitleScore(track, candidate), offset: Math.abs(index - trackIndex) }))
     .filter(({ score }) => score >= MIN_SIMILARITY)
     .sort((first, second) => second.score - first.score || first.offset - second.offset)
   if (bestMatch) return bestMatch.candidate
-  return isTranslatedTrack({ track, candidate: candidates[trackIndex] }) ? candidates[trackIndex] : null
+  return isTranslatedTrack({ track, candidate: sameIndexCandidate }) ? sameIndexCandidate : null
 }
 
 /** A cue names its track by position, and Discogs positions are free text that can be empty or repeated. */
@@ -40,8 +43,9 @@ function ensureUniquePositions (tracks) {
   })
 }
 
-/** tracklists is in lookup order. The first with side positions sets the tracks, or else the first with any track. */
-export function mergeTracks (tracklists) {
+/** providerTracklists is in lookup order. The first with side positions sets the tracks, or else the first with any. */
+export function mergeTracks (providerTracklists) {
+  const tracklists = providerTracklists.map((tracks) => tracks.map((track) => ({ ...track, title: removeEditionNotes(track.title) })))
   const baseTracks = tracklists.find(hasSidePositions) ?? tracklists.find((tracks) => tracks.length > 0) ?? []
   const otherTracklists = tracklists.filter((tracks) => tracks !== baseTracks)
 
@@ -51,7 +55,7 @@ export function mergeTracks (tracklists) {
     const previewUrl = getFirstValue('previewUrl')
     return {
       position: track.position,
-      title: removeEditionNotes(track.title),
+      title: track.title,
       durationSec: getFirstValue('durationSec'),
       previewUrl,
       deezerTrackId: previewUrl ? null : getFirstValue('deezerTrackId')

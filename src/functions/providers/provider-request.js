@@ -1,7 +1,5 @@
 // One HTTP request to an external catalog, with its timeout and its coded errors.
 
-import ky from 'ky'
-
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
 export const PROVIDER_TIMEOUT_MS = 8000
@@ -28,6 +26,8 @@ function parseJsonBody (text) {
  * Throws PROVIDER_UNAVAILABLE when the connection fails or the whole response takes longer than timeoutMs.
  */
 export async function fetchProviderResponse ({ provider, url, searchParams, headers, timeoutMs = PROVIDER_TIMEOUT_MS }) {
+  // Loading ky initializes Node's fetch, which the cold start of a function without lookups can skip.
+  const { default: ky } = await import('ky')
   // ky's own timeout ends with the response headers; a signal also covers a body that stalls.
   const signal = AbortSignal.timeout(timeoutMs)
   try {

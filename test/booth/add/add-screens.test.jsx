@@ -37,6 +37,16 @@ test('a sleeve that stays in view is added once, with one haptic', async () => {
   expect(adapters.haptics.playedPatterns).toEqual(['success'])
 })
 
+test('Undo removes a scanned record from the crate', async () => {
+  const { getRecords, scanBarcode } = await openScanner()
+  scanBarcode(EAN_13)
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }))
+
+  await screen.findByText('No scans yet')
+  expect(getRecords()).toEqual([])
+})
+
 test('scanning a record that was typed in says that it is already in the crate', async () => {
   const { scanBarcode } = await openScanner({ recordFields: { artist: 'Miles Davis', title: 'Kind of Blue' } })
 

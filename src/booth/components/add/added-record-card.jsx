@@ -49,7 +49,7 @@ export function AddedRecordCard ({ record }) {
         <View aria-live='polite' style={styles.fill}>
           <AppText variant='bodyStrong' numberOfLines={2}>{record.title}</AppText>
           <AppText variant='secondary' numberOfLines={1}>{record.artist}</AppText>
-          <AppText variant='secondary' color='textMuted'>{status === 'matched' ? details : t(`add.lookup.${status}`)}</AppText>
+          <AppText variant='caption' color='textMuted'>{status === 'matched' ? details : t(`add.lookup.${status}`)}</AppText>
         </View>
       </Touchable>
       {record.tracks.map((track) => <TrackLine key={track.position} track={track} />)}

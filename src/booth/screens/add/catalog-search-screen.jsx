@@ -1,7 +1,7 @@
 // Adds records from a search of the catalogs.
 
 import { useTranslation } from 'react-i18next'
-import { useNavigate, useSearchParams } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { CatalogSearch } from '#booth/components/add/catalog-search.jsx'
 import { SearchResultRow } from '#booth/components/add/search-result-row.jsx'
@@ -12,11 +12,9 @@ import { PATHS } from '#booth/routes.js'
 export function CatalogSearchScreen () {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const [searchParams] = useSearchParams()
   return (
     <Screen title={t('add.search.title')}>
       <CatalogSearch
-        initialText={searchParams.get('q') ?? ''}
         fallbackAction={<Button variant='primary' label={t('add.typeIn.title')} onPress={() => navigate(PATHS.typeIn)} />}
         renderAlbum={(album) => <SearchResultRow album={album} />}
       />
