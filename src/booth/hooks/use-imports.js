@@ -4,13 +4,12 @@ import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectBoothId } from '#booth/store/account.js'
-import { selectRecords } from '#booth/store/crate.js'
+import { selectMaxDocumentCount, selectRecordCount, selectRecords } from '#booth/store/crate.js'
 import { getBoothPath } from '#shared/documents/paths.js'
 import { ACTIVE_IMPORT_STATUSES, isItemInList } from '#shared/imports/import-status.js'
 
 import { useLiveDocument, useLiveQuery } from './use-live-data.js'
-
-const MAX_HISTORY_COUNT = 200
+import { usePagedQuery } from './use-paged-query.js'
 
 function useImportsPath (...segments) {
   return getBoothPath(useSelector(selectBoothId), 'imports', ...segments)
@@ -21,7 +20,7 @@ export function useImport (importId) {
 }
 
 export function useImportHistory () {
-  return useLiveQuery({ path: useImportsPath(), order: [['createdAt', 'desc']], maxCount: MAX_HISTORY_COUNT })
+  return usePagedQuery({ path: useImportsPath(), order: [['createdAt', 'desc']] })
 }
 
 export function useActiveImports () {
@@ -37,6 +36,11 @@ export function useImportItems ({ importId, listName, maxCount }) {
     items.filter((item) => isItemInList({ item, listName })).map((item) => ({ ...item, id: String(item.number), chunkIndex }))
   )).slice(0, maxCount), [chunks, listName, maxCount])
   return { data, error }
+}
+
+/** Returns how many more records the plan holds, which is Infinity on Pro. */
+export function useRemainingRecordCount () {
+  return useSelector((state) => Math.max(0, selectMaxDocumentCount(state, 'records') - selectRecordCount(state)))
 }
 
 function isMatched (record) {

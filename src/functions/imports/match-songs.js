@@ -7,13 +7,14 @@ import { findProviderAlbum } from '#functions/lookups/provider-album.js'
 import { getAlbumSummary } from '#functions/lookups/search-albums.js'
 import { isProviderError } from '#functions/providers/provider-request.js'
 
-// YouTube also names compilations, so the album counts only if the first catalog lists it under the song's artist.
+// YouTube also names singles and compilations, so the first catalog must list the name as an album of the song's artist.
 async function findNamedAlbum ({ context, booth, artist, albumTitle }) {
   const [provider] = getEnabledProviders(context)
   if (!albumTitle || !provider) return null
   const query = { artist, title: albumTitle }
   const album = await createFallThrough().tryProvider(provider, () => findProviderAlbum({ context, provider, booth, query }))
-  return album && getAlbumSummary({ ...album, title: removeEditionNotes(album.title), year: null })
+  if (!album || album.isSingle) return null
+  return getAlbumSummary({ ...album, title: removeEditionNotes(album.title), year: null })
 }
 
 async function findItemAlbum ({ context, booth, item: { artist, title, song } }) {

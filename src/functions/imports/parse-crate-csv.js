@@ -11,8 +11,8 @@ import { getRowNames, parseRecordRow } from './csv/csv-record.js'
 import { assertRowCount, parseCsvRows } from './csv/csv-rows.js'
 import { getExcerpt } from './import-items.js'
 
-// Control characters other than whitespace, private-use and unassigned code points.
-const NON_TEXT_PATTERN = /(?!\s)[\p{Cc}\p{Co}\p{Cn}]/gu
+// Control, private-use and unassigned code points. Not U+0080-U+009F, which text in a misdetected encoding has too.
+const NON_TEXT_PATTERN = /(?![\s\x80-\x9f])[\p{Cc}\p{Co}\p{Cn}]/gu
 const TEXT_SAMPLE_LENGTH = 65_536
 // In compressed data, such as a workbook or a photo, about one byte in ten is a control character.
 const MAX_NON_TEXT_RATIO = 0.03

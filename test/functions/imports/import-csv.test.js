@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { fetchBoothCollection, fetchBoothDocument } from '#test/support/backend.js'
+import { context, fetchBoothCollection, fetchBoothDocument } from '#test/support/backend.js'
 import { createTestBooth } from '#test/support/booths.js'
 import {
   encodeBase64, fetchImportItems, fetchRecordTitles, formatNumberedCsv, runImportJobs, startCsvImport, triggerImportJobs
@@ -93,6 +93,13 @@ test('importCsv reads the columns of columnMapping', async () => {
   await runImportJobs(boothId)
 
   expect(await fetchRecordTitles(boothId)).toEqual(['Aja', 'Zombie'])
+})
+
+test('importCsv rejects with RATE_LIMITED after 120 imports in an hour', async () => {
+  const { boothId, ownerClient } = await createTestBooth()
+  await context.firestore.doc(`booths/${boothId}/rateLimits/imports`).set({ windowStartMs: context.getNowMs(), count: 120 })
+
+  await expect(startCsvImport({ ownerClient, text: CSV_TEXT })).rejects.toMatchObject({ details: { code: 'RATE_LIMITED' } })
 })
 
 test('previewCsv returns the counts of the file and only its first rows', async () => {

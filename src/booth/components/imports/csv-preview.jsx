@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
+import { Cover } from '#booth/components/common/cover.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
-import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { formatCount, formatDetails } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 import { ImportItemRow } from './import-item-row.jsx'
 
+/** Unlike RecordRow, it shows every imported field, so that a wrong column is noticed. */
 function PreviewRecordRow ({ item }) {
   const { t } = useTranslation()
-  const { year, genre, bpm, shelfLocation } = item.fields
-  const trailingText = [bpm && t('common.bpm', { bpm }), shelfLocation].filter(Boolean).join('\n')
+  const { year, genre, bpm, shelfLocation, barcode, discogsId } = item.fields
+  const details = formatDetails([year, genre, bpm && t('common.bpm', { bpm }), shelfLocation, barcode, discogsId && `Discogs ${discogsId}`])
   return (
-    <RecordRow
-      record={item}
-      detail={formatDetails([item.artist, year, genre])}
-      isFramed
-      trailing={<AppText variant='caption' color='textMuted' numberOfLines={2} style={styles.trailing}>{trailingText}</AppText>}
-    />
+    <View accessible style={styles.row}>
+      <Cover record={item} size={44} />
+      <View style={styles.texts}>
+        <AppText variant='secondaryStrong' numberOfLines={2}>{item.title}</AppText>
+        <AppText variant='secondary' color='textMuted' numberOfLines={2}>{item.artist}</AppText>
+        {Boolean(details) && <AppText variant='caption' color='textMuted'>{details}</AppText>}
+      </View>
+    </View>
   )
 }
 
@@ -51,6 +54,7 @@ export function CsvPreview ({ preview }) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '25%', textAlign: 'right' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: 6 },
+  texts: { flex: 1 },
   remainder: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }
 })

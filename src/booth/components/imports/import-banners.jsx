@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch } from 'react-redux'
 
 import { Banner } from '#booth/components/common/banner.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useRemainingRecordCount } from '#booth/hooks/use-imports.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { IMPORT_CALL_OPTIONS } from '#booth/hooks/use-start-import.js'
-import { selectMaxDocumentCount, selectRecordCount } from '#booth/store/crate.js'
 import { upgradeOpened } from '#booth/store/upgrade.js'
-
-function selectIsCrateFull (state) {
-  return selectRecordCount(state) >= selectMaxDocumentCount(state, 'records')
-}
 
 /** What an import left undone, each with the action that completes it. */
 export function ImportBanners ({ importDocument }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { backend } = useServices()
-  const isCrateFull = useSelector(selectIsCrateFull)
+  const isCrateFull = useRemainingRecordCount() === 0
   const { id: importId, status, itemCounts, setErrorCode } = importDocument
   const [resumeImport] = useAsyncAction(() => backend.callFunction('resumeImport', { importId }, IMPORT_CALL_OPTIONS))
 

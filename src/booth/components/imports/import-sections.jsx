@@ -7,7 +7,7 @@ import { generatePath, useNavigate } from 'react-router-native'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { LoadingState } from '#booth/components/common/live-list.jsx'
-import { useImportedRecords, useImportItems } from '#booth/hooks/use-imports.js'
+import { useImportItems } from '#booth/hooks/use-imports.js'
 import { PATHS } from '#booth/routes.js'
 import { selectSetById } from '#booth/store/crate.js'
 import { formatCount, formatDetails } from '#shared/text/format.js'
@@ -68,10 +68,9 @@ function SetSection ({ setId }) {
   )
 }
 
-export function ImportSections ({ importDocument, isRunning, onItemPress }) {
+export function ImportSections ({ importDocument, records: { added, notFound }, isRunning, onItemPress }) {
   const { t } = useTranslation()
   const { id: importId, setId } = importDocument
-  const { added, notFound } = useImportedRecords(importId)
   const hasRecentMatch = isRunning && added[0]?.enrichmentStatus === 'matched'
   return (
     <>

@@ -7,6 +7,7 @@ import { Button } from '#booth/components/common/button.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
+import { CapacityBanner } from '#booth/components/imports/capacity-banner.jsx'
 import { CsvIntroduction } from '#booth/components/imports/csv-introduction.jsx'
 import { CsvPreview } from '#booth/components/imports/csv-preview.jsx'
 import { CsvSettings } from '#booth/components/imports/csv-settings.jsx'
@@ -44,15 +45,16 @@ export function CsvImportScreen () {
   const { source, preview, isPending, error, pickFile, changeSource } = useCsvPreview()
   useDiscardGuard(Boolean(source?.columnMapping))
   const isMapped = preview && hasRequiredColumns(preview.columnMapping)
-  const canRetry = source && !preview && RETRYABLE_CODES.includes(getErrorCode(error))
+  const canRetry = source && !preview && error && RETRYABLE_CODES.includes(getErrorCode(error))
+  const hasUsableFile = source && (preview || isPending || canRetry)
 
   return (
     <Screen title={t('imports.titles.csv')} footer={preview && <ImportFooter source={source} recordCount={preview.itemCounts.pending} isPreviewPending={isPending} />}>
       {error ? <ErrorBanner error={error} onRetry={canRetry ? () => changeSource({}) : null} /> : <OfflineImportBanner />}
       {preview && !isMapped && <Banner icon='table-question' text={t('errors.COLUMN_MAPPING_REQUIRED')} />}
-      <ScreenScroll>
-        {!source && <CsvIntroduction isPending={isPending} onPickFile={pickFile} />}
-        {source && (
+      <ScreenScroll header={preview && <CapacityBanner recordCount={preview.itemCounts.pending} />}>
+        {!hasUsableFile && <CsvIntroduction isPending={isPending} onPickFile={pickFile} />}
+        {hasUsableFile && (
           <FramedSection title={t('imports.csv.file')} hasRows>
             <ListRow icon='file-delimited-outline' label={source.fileName} detail={t('imports.csv.chooseAnotherFile')} isDisabled={isPending} onPress={pickFile} />
           </FramedSection>

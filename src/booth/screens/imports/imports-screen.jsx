@@ -53,7 +53,7 @@ function ImportRow ({ importDocument }) {
 export function ImportsScreen () {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const { data: imports, error } = useImportHistory()
+  const history = useImportHistory()
   const emptyState = (
     <ScreenScroll>
       <EmptyState icon='tray-arrow-down' title={t('imports.history.emptyTitle')} text={t('imports.history.emptyText')}>
@@ -63,7 +63,7 @@ export function ImportsScreen () {
   )
   return (
     <Screen title={t('imports.history.title')}>
-      <LiveList data={imports} error={error} emptyState={emptyState} renderItem={({ item }) => <ImportRow importDocument={item} />} />
+      <LiveList {...history} emptyState={emptyState} renderItem={({ item }) => <ImportRow importDocument={item} />} />
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 // Recognizes the header row of a crate CSV.
 
-import { hasRequiredColumns } from '#shared/imports/csv-file.js'
+import { hasRequiredColumns, MAX_CSV_COLUMN_COUNT } from '#shared/imports/csv-file.js'
 
 export const MAX_HEADER_ROW_NUMBER = 30
 
@@ -34,8 +34,9 @@ function normalizeColumnName (cell) {
   return cell.normalize('NFKC').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
 }
 
-/** Returns the column mapping that cells would give as a header. */
-export function getHeaderMapping (cells) {
+/** Returns the column mapping that rowCells would give as a header. */
+export function getHeaderMapping (rowCells) {
+  const cells = rowCells.slice(0, MAX_CSV_COLUMN_COUNT)
   const columnNames = cells.map(normalizeColumnName)
   const namesWithoutNotes = cells.map((cell) => normalizeColumnName(cell.replace(HEADER_NOTE_PATTERN, '')))
   const columnMapping = {}

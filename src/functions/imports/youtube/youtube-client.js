@@ -31,7 +31,7 @@ const reasonsSchema = z.array(z.object({ reason: z.string().optional() })).defau
 const errorBodySchema = z.object({ error: z.object({ errors: reasonsSchema, details: reasonsSchema }) })
 
 const videoSchema = z.object({
-  snippet: z.object({ title: z.string(), description: z.string().default(''), videoOwnerChannelTitle: z.string().optional() })
+  snippet: z.object({ title: z.string(), description: z.string().default(''), videoOwnerChannelTitle: z.string().default('') })
 })
 
 const playlistSchema = z.object({
@@ -78,7 +78,7 @@ async function fetchAllItems ({ maxPageCount, searchParams, ...request }) {
   return items
 }
 
-/** Returns `{ name, videos: [{ title, description, videoOwnerChannelTitle? }] }`. A generated list may have no name. */
+/** Returns `{ name, videos: [{ title, description, videoOwnerChannelTitle }] }`. A generated list may have no name. */
 export async function fetchYoutubePlaylist ({ settings, playlistId, accessToken }) {
   const items = await fetchAllItems({
     settings,

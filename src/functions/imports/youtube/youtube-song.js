@@ -2,6 +2,7 @@
 
 import { getExcerpt } from '#functions/imports/import-items.js'
 
+const REASONS_BY_PLACEHOLDER_TITLE = new Map([['Private video', 'privateVideo'], ['Deleted video', 'deletedVideo']])
 const GENERATED_DESCRIPTION_PREFIX = 'Provided to YouTube by'
 const TOPIC_SUFFIX = ' - Topic'
 const CHANNEL_SUFFIX_PATTERN = /\s*(?:VEVO|Official(?: YouTube)?(?: Channel)?)$/i
@@ -15,10 +16,9 @@ const TITLE_PATTERNS = [
   /^(.+?) ["“'‘](.+)["”'’]$/
 ]
 
-/** Returns 'privateVideo' or 'deletedVideo' for an item that has no owner channel, else null. */
+/** Returns 'privateVideo' or 'deletedVideo' for the placeholder that stays in a playlist, else null. */
 export function getUnavailableReason ({ title, videoOwnerChannelTitle }) {
-  if (videoOwnerChannelTitle) return null
-  return title === 'Private video' ? 'privateVideo' : 'deletedVideo'
+  return videoOwnerChannelTitle ? null : REASONS_BY_PLACEHOLDER_TITLE.get(title) ?? null
 }
 
 /** The second paragraph is "song · artist · other credits", and the third is the album. */

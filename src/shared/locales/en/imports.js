@@ -60,6 +60,7 @@ export default {
     cancelled: 'You stopped this import.',
     resume: 'Resume',
     overLimit: '{{count, number}} didn’t fit in the free plan’s crate.',
+    capacity: 'The free plan has room for {{count, number}} more. The rest are listed, to add later.',
     addRest: 'Add now',
     lookupFailed_one: 'The music services didn’t answer for {{count, number}} song.',
     lookupFailed_other: 'The music services didn’t answer for {{count, number}} songs.',

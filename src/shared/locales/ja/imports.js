@@ -58,6 +58,7 @@ export default {
     cancelled: 'インポートを中止しました。',
     resume: '再開',
     overLimit: '無料プランの上限を超えたため、{{count, number}}件は追加されていません。',
+    capacity: '無料プランで追加できるのはあと{{count, number}}枚です。残りは履歴に残り、あとで追加できます。',
     addRest: '追加する',
     lookupFailed_other: '音楽サービスが応答せず、{{count, number}}曲を確認できませんでした。',
     noSet: 'レコードは追加しましたが、セットには入れられませんでした。{{reason}}',
