@@ -1,7 +1,10 @@
 // Catalog searches and lookups, cached so that repeating one costs no provider quota.
 
+import { createSelector } from '@reduxjs/toolkit'
+
 import { getErrorCode } from '#shared/error-codes.js'
 
+import { selectRecords } from './crate.js'
 import { liveDataApi } from './live-data.js'
 
 function defineCallableEndpoint (build, functionName) {
@@ -19,3 +22,6 @@ export const { useSearchCatalogQuery, useLookUpAlbumQuery } = liveDataApi.inject
     lookUpAlbum: defineCallableEndpoint(build, 'lookUpAlbum')
   })
 })
+
+/** Tells which catalog albums are in the crate already: its keys are those of getRecordKey. */
+export const selectRecordIdsByKey = createSelector(selectRecords, (records) => new Map(records.map((record) => [record.recordKey, record.id])))

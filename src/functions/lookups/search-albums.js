@@ -34,9 +34,9 @@ function removeDuplicates (albums) {
  * Returns Apple Music's albums, then those that only Deezer has, or else those on Discogs.
  * Throws PROVIDER_UNAVAILABLE when there is no result and a provider failed.
  */
-export async function searchAlbums ({ context, booth, text, isDiscogsOnly = false }) {
+export async function searchAlbums ({ context, booth, text, isDiscogsOnly = false, isDiscogsSkipped = false }) {
   const fallThrough = createFallThrough()
-  const providers = getEnabledProviders(context).filter((provider) => !isDiscogsOnly || provider === 'discogs')
+  const providers = getEnabledProviders(context).filter((provider) => provider === 'discogs' ? !isDiscogsSkipped : !isDiscogsOnly)
   if (isDiscogsOnly && providers.length === 0) {
     throw createProviderError({ provider: 'discogs', code: ERROR_CODES.PROVIDER_NOT_CONFIGURED, message: 'is not enabled' })
   }

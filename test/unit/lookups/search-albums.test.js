@@ -38,6 +38,10 @@ test('Discogs answers when Apple Music and Deezer have nothing', async () => {
   expect(albums.flatMap(getSourceProviders)).toEqual(['discogs'])
 })
 
+test('isDiscogsSkipped leaves Discogs out', async () => {
+  expect(await searchAlbums({ ...await createCatalogLookup(), text: 'Midori Takada', isDiscogsSkipped: true })).toEqual([])
+})
+
 test('isDiscogsOnly skips Apple Music and Deezer', async () => {
   const albums = await searchAlbums({ ...await createCatalogLookup(), text: 'Rumours', isDiscogsOnly: true })
 

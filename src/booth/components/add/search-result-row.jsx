@@ -1,6 +1,5 @@
 // A catalog album. One tap adds it to the crate, or opens the record when it is there already.
 
-import { createSelector } from '@reduxjs/toolkit'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -12,12 +11,10 @@ import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { PATHS } from '#booth/routes.js'
+import { selectRecordIdsByKey } from '#booth/store/catalog.js'
 import { addRecord, deleteRecords } from '#booth/store/crate-edits.js'
-import { selectRecords } from '#booth/store/crate.js'
 import { getRecordKey } from '#shared/crate/record-key.js'
 import { SPACE } from '#shared/theme/tokens.js'
-
-const selectRecordIdsByKey = createSelector(selectRecords, (records) => new Map(records.map((record) => [record.recordKey, record.id])))
 
 export function SearchResultRow ({ album }) {
   const { t } = useTranslation()
