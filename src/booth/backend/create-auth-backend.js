@@ -61,11 +61,11 @@ export function createAuthBackend (auth) {
       await reauthenticateWithCredential(auth.currentUser, credential).catch(rethrowCodedError)
     },
 
-    /** Returns the user with their current claims. */
+    /** Returns the user with their current claims, or null when nobody is signed in by then. */
     async refreshToken () {
-      const firebaseUser = auth.currentUser
-      await firebaseUser.getIdToken(true).catch(rethrowCodedError)
-      return fetchUser(firebaseUser)
+      await auth.authStateReady()
+      await auth.currentUser?.getIdToken(true).catch(rethrowCodedError)
+      return auth.currentUser && fetchUser(auth.currentUser)
     },
 
     signOut: () => signOut(auth)

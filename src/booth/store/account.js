@@ -25,12 +25,15 @@ export const accountSlice = createSlice({
       state.isUserResolved = true
       state.user = user
     },
+    // Both listeners can fire once more between a sign-out and their own removal.
     boothChanged (state, { payload: booth }) {
+      if (!state.user) return
       if (booth) state.booth = booth
       else state.revocationReason = 'boothDeleted'
     },
     membershipChanged (state, { payload: membership }) {
-      if (state.revocationReason !== 'boothDeleted') state.revocationReason = membership?.status === 'active' ? null : 'removed'
+      if (!state.user || state.revocationReason === 'boothDeleted') return
+      state.revocationReason = membership?.status === 'active' ? null : 'removed'
     },
     revocationAcknowledged (state) {
       if (state.user?.boothId) return

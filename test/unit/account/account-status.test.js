@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest'
 
 import {
-  accountRestored, accountSlice, boothChanged, membershipChanged, revocationAcknowledged, selectAccountStatus, userChanged
+  accountRestored, accountSlice, boothChanged, membershipChanged, revocationAcknowledged, selectAccountStatus, selectBooth,
+  userChanged
 } from '#booth/store/account.js'
 
 const PRO_VENUE = { id: 'booth-1', type: 'venue', plan: 'pro' }
@@ -35,4 +36,10 @@ test.each([
   const account = actions.reduce(accountSlice.reducer, accountSlice.getInitialState())
 
   expect(selectAccountStatus({ account })).toBe(expectedStatus)
+})
+
+test('a booth snapshot that arrives after a sign-out is not kept', () => {
+  const account = [restoreOwner, userChanged(null), boothChanged(PRO_VENUE)].reduce(accountSlice.reducer, accountSlice.getInitialState())
+
+  expect(selectBooth({ account })).toBeNull()
 })

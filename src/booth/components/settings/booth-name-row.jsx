@@ -25,9 +25,14 @@ export function BoothNameRow ({ name }) {
     }
   })
 
+  function openSheet () {
+    form.reset({ name })
+    setIsOpen(true)
+  }
+
   return (
     <>
-      <ListRow label={t('account.boothName')} value={name} onPress={() => setIsOpen(true)} />
+      <ListRow label={t('account.boothName')} value={name} onPress={openSheet} />
       <Sheet isOpen={isOpen} title={t('account.boothName')} onClose={() => setIsOpen(false)}>
         <BoothNameField control={form.control} isLabelHidden hintText={t('settings.renameHint')} autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
         <SubmitFooter label={t('common.save')} error={error} isPending={isPending} onPress={submitForm} />

@@ -21,7 +21,7 @@ export function BoothSummary ({ booth, isOwner }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginTop: -SPACE.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   texts: { flex: 1 },
   tag: { paddingHorizontal: SPACE.md, paddingVertical: 7, textTransform: 'uppercase', backgroundColor: colors.selection }
 }))

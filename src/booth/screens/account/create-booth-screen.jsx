@@ -35,6 +35,7 @@ export function CreateBoothScreen ({ onBack }) {
     <AccountPage
       title={t('account.create.title')}
       footer={<SubmitFooter label={t('account.create.submit')} error={error} isPending={isPending} onPress={submitForm} />}
+      isDirty={form.formState.isDirty}
       onBack={onBack}
     >
       {hasCredentialFields && <CredentialFields form={form} isNew isReadOnly={isSignedIn} onSubmit={() => form.setFocus('name')} />}

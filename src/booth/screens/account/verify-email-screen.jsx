@@ -25,8 +25,8 @@ export function VerifyEmailScreen ({ onOpenForm }) {
   }, [dispatch, isForeground])
 
   const [checkVerification, checkStatus] = useAsyncAction(async () => {
-    const { isEmailVerified } = await dispatch(refreshUser())
-    if (!isEmailVerified) throw createCodedError({ code: ERROR_CODES.EMAIL_NOT_VERIFIED, message: 'isEmailVerified=false' })
+    const user = await dispatch(refreshUser())
+    if (!user?.isEmailVerified) throw createCodedError({ code: ERROR_CODES.EMAIL_NOT_VERIFIED, message: 'isEmailVerified=false' })
   }, { hasInlineError: true })
 
   const [resendEmail, resendStatus] = useAsyncAction(async () => {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
-import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
+import { Banner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
-import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
+import { LoadingState } from '#booth/components/common/live-list.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { ProFooter } from '#booth/components/plan/pro-footer.jsx'
 import { InviteSheet } from '#booth/components/staff/invite-sheet.jsx'
@@ -44,9 +44,8 @@ function VenueStaffScreen ({ booth }) {
 
   return (
     <Screen title={t('staff.title')} footer={seats && <StaffFooter booth={booth} seatCount={seats.length} onInvite={() => setIsInviteOpen(true)} />}>
-      {!isOnline && <Banner icon='wifi-off' text={t('settings.offline')} />}
-      <ErrorBanner error={error} />
-      <ScreenScroll header={!seats && <SkeletonRows rowCount={3} coverSize={40} />}>
+      {seats && !isOnline && <Banner icon='wifi-off' text={t('settings.offline')} />}
+      <ScreenScroll header={!seats && <LoadingState error={error} rowCount={3} />}>
         {seats?.length === 0 && <EmptyState icon='account-multiple-outline' title={t('staff.emptyTitle')} text={introText} />}
         {seats?.length > 0 && <AppText color='textMuted'>{introText}</AppText>}
         {seats?.length > 0 && <SeatList seats={seats} isSuspended={!isProBooth(booth)} onShareInvite={shareInvite} />}

@@ -10,7 +10,7 @@ export default {
     venue: 'Venue booth',
     dj: 'DJ booth'
   },
-  offline: 'You’re offline. Reconnect to change the booth.',
+  offline: 'Offline. Reconnect to change the booth.',
   schedule: 'Schedule',
   manual: 'Manual',
   cap: {

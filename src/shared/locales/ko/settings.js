@@ -42,7 +42,7 @@ export default {
   },
   accent: {
     title: '포인트 색상',
-    hex: 'HEX 코드',
+    hex: '색상 코드',
     hint: '부스, 손님 페이지, 스토리 카드에 쓰여요. 글자가 잘 보이도록 밝기는 자동으로 조정돼요.',
     invalid: '0–9, A–F로 여섯 자리를 입력해 주세요.',
     presets: {
