@@ -27,7 +27,10 @@ const READERS_BY_DOCUMENT = {
   'sessions/previous': MEMBERS,
   'sessions/older': ['owner'],
   'sessions/active/queueEntries/record': EVERYONE,
+  'sessions/active/playedRecords/record': [],
   'playback/current': EVERYONE,
+  'operations/operation': [],
+  'insertLocks/records': [],
   'catalogChunks/0': [],
   'images/image': [],
   'rateLimits/imports': []

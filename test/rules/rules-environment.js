@@ -44,7 +44,10 @@ export const DOCUMENTS_BY_PATH = {
   'sessions/previous': {},
   'sessions/older': {},
   'sessions/active/queueEntries/record': {},
+  'sessions/active/playedRecords/record': {},
   'playback/current': {},
+  'operations/operation': {},
+  'insertLocks/records': {},
   'catalogChunks/0': {},
   'images/image': {},
   'rateLimits/imports': {}
@@ -88,7 +91,7 @@ await environment.withSecurityRulesDisabled(async (adminContext) => {
 
 const clients = Object.values(CALLERS).map(({ boothId, uid, claims }) => {
   const firestore = (uid ? environment.authenticatedContext(uid, claims) : environment.unauthenticatedContext()).firestore()
-  return { firestore, boothPath: `booths/${boothId}` }
+  return { firestore, boothId, boothPath: `booths/${boothId}` }
 })
 
 async function isRequestAllowed (request) {
@@ -101,7 +104,7 @@ async function isRequestAllowed (request) {
   }
 }
 
-/** Runs sendRequest({ firestore, boothPath }) as every caller. Returns the names of those allowed, in the order of EVERYONE. */
+/** Runs sendRequest({ firestore, boothId, boothPath }) as every caller. Returns the names of those allowed, in the order of EVERYONE. */
 export async function fetchAllowedCallers (sendRequest) {
   const results = await Promise.all(clients.map((client) => isRequestAllowed(sendRequest(client))))
   return EVERYONE.filter((_, callerIndex) => results[callerIndex])
