@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
+import { CueSlip, SlipDivider } from '#booth/components/common/cue-slip.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { signOut } from '#booth/store/account-actions.js'
@@ -13,7 +14,6 @@ import { selectUser } from '#booth/store/account.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 import { AccountPage } from './account-page.jsx'
-import { CueSlip, SlipDivider } from './cue-slip.jsx'
 
 function AccountLinks ({ onDeleteAccount }) {
   const { t } = useTranslation()

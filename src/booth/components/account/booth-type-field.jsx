@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
+import { OptionCards } from '#booth/components/common/option-cards.jsx'
 import { BOOTH_TYPES } from '#shared/schemas/booth.js'
-
-import { OptionCards } from './option-cards.jsx'
 
 const ICONS_BY_TYPE = { venue: 'glass-cocktail', dj: 'headphones' }
 

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { CoverWithDisc } from '#booth/components/common/cover-with-disc.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
+import { CueSlip, SlipDivider } from '#booth/components/common/cue-slip.jsx'
 import { useLayout } from '#booth/hooks/use-layout.js'
 import { SPACE } from '#shared/theme/tokens.js'
-
-import { CueSlip, SlipDivider } from './cue-slip.jsx'
 
 // A generated sleeve derives its artwork from artist and title. These seeds give three that differ in motif and color.
 const SLEEVE_SEEDS = ['75', '10', '143'].map((title) => ({ artist: 'Cueslip', title }))

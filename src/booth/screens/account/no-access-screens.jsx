@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { AccountNotice } from '#booth/components/account/account-notice.jsx'
-import { SubmitFooter } from '#booth/components/account/submit-footer.jsx'
+import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { acknowledgeRevocation } from '#booth/store/account-actions.js'
 import { selectBooth, selectRevocationReason } from '#booth/store/account.js'

@@ -1,5 +1,5 @@
-import { ErrorBanner } from '#booth/components/common/banner.jsx'
-import { Button } from '#booth/components/common/button.jsx'
+import { ErrorBanner } from './banner.jsx'
+import { Button } from './button.jsx'
 
 /** A form's main button, under the refusal of its last attempt. Both stay visible above the keyboard. */
 export function SubmitFooter ({ error, ...buttonProps }) {

@@ -1,8 +1,9 @@
 import { View } from 'react-native'
 
-import { Touchable } from '#booth/components/common/touchable.jsx'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
+
+import { Touchable } from './touchable.jsx'
 
 /** One choice among cards side by side. renderCard({ value, color }) draws a card's content in the given text color. */
 export function OptionCards ({ label, values, selectedValue, onChange, renderCard }) {
