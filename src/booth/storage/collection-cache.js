@@ -7,6 +7,7 @@ import { fetchStoredValue, getBoothStorageKey, writeStoredValue } from './stored
 
 // Android cannot read a value above 2 MB. A record is at most MAX_RECORD_BYTES, and a full set is about 200 KB.
 const CHUNK_SIZES = { records: 25, sets: 5 }
+const EVICTED_CHUNK_COUNT = 4
 
 function isValidChunk (chunk) {
   return Array.isArray(chunk) && chunk.every((document) => typeof document?.id === 'string')
@@ -19,7 +20,7 @@ function isValidChunk (chunk) {
 export function createCollectionCache ({ storage, boothId, collectionName, signal }) {
   const chunkSize = CHUNK_SIZES[collectionName]
   const getKey = (name) => getBoothStorageKey({ boothId, name: `${collectionName}/${name}` })
-  let storedCollection = { documents: [] }
+  let storedChunks = []
 
   async function fetchCollection () {
     const { documentCount = 0, syncedUntilMs = 0, isComplete = false } = await fetchStoredValue({ storage, key: getKey('manifest') }) ?? {}
@@ -28,8 +29,8 @@ export function createCollectionCache ({ storage, boothId, collectionName, signa
     const validChunks = chunks.filter(isValidChunk)
 
     if (validChunks.length === chunks.length) {
-      storedCollection = { documents: chunks.flat(), syncedUntilMs, isComplete }
-      return storedCollection
+      storedChunks = chunks
+      return { documents: chunks.flat(), syncedUntilMs, isComplete }
     }
     // The readable documents are shown while the collection downloads again. They move to other chunks, so the old
     // manifest would be wrong after an interrupted rewrite.
@@ -41,17 +42,21 @@ export function createCollectionCache ({ storage, boothId, collectionName, signa
     if (!signal.aborted) await writeStoredValue({ storage, key: getKey(name), value })
   }
 
-  async function writeCollection (collection) {
-    if (Object.keys(collection).every((name) => collection[name] === storedCollection[name])) return
-
-    const { documents, syncedUntilMs, isComplete } = collection
+  async function writeCollection ({ documents, syncedUntilMs, isComplete }) {
     for (const [chunkIndex, chunk] of getBatches({ values: documents, batchSize: chunkSize }).entries()) {
-      const hasChanged = chunk.some((document, offset) => document !== storedCollection.documents[chunkIndex * chunkSize + offset])
-      if (hasChanged) await writeValue(chunkIndex, chunk)
+      if (chunk.every((document, offset) => document === storedChunks[chunkIndex]?.[offset])) continue
+      await writeValue(chunkIndex, chunk)
+      storedChunks[chunkIndex] = chunk
     }
     await writeValue('manifest', { documentCount: documents.length, syncedUntilMs, isComplete })
-    storedCollection = collection
   }
 
   return { fetchCollection, writeCollection }
+}
+
+/** Frees disk space for data that the server does not have. The next start finds the gap and downloads the crate again. */
+export async function evictCachedRecords ({ storage, boothId }) {
+  const keyPrefix = getBoothStorageKey({ boothId, name: 'records/' })
+  const chunkKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix) && !key.endsWith('manifest'))
+  await storage.multiRemove(chunkKeys.slice(-EVICTED_CHUNK_COUNT))
 }

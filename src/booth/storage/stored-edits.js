@@ -3,6 +3,7 @@
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 import { CRATE_EDIT_SCHEMAS } from '#shared/schemas/crate-edits.js'
 
+import { evictCachedRecords } from './collection-cache.js'
 import { fetchStoredValue, getBoothStorageKey, writeStoredValue } from './stored-values.js'
 
 export const UNREADABLE_EDIT_TYPE = 'unreadable'
@@ -24,10 +25,12 @@ export async function fetchStoredEdits ({ storage, boothId }) {
   return Promise.all(editKeys.map((key) => fetchStoredEdit({ storage, boothId, operationId: key.slice(keyPrefix.length) })))
 }
 
+/** On a full disk, it evicts part of the cached crate before it rejects with STORAGE_FULL. */
 export async function writeStoredEdit ({ storage, boothId, edit }) {
   const { operationId } = edit
+  const writeEdit = () => writeStoredValue({ storage, key: getEditKey({ boothId, operationId }), value: edit })
   try {
-    await writeStoredValue({ storage, key: getEditKey({ boothId, operationId }), value: edit })
+    await writeEdit().catch(() => evictCachedRecords({ storage, boothId }).then(writeEdit))
   } catch (error) {
     throw createCodedError({ code: ERROR_CODES.STORAGE_FULL, message: `operationId=${operationId} was not stored: ${error.message}` })
   }

@@ -99,6 +99,16 @@ test('an edit that a full disk cannot store rejects with STORAGE_FULL and is und
   expect(phone.select(selectRecordById, 'record-0').bpm).toBeNull()
 })
 
+test('an edit evicts cached records to fit on a full disk', async () => {
+  const phone = startOfflinePhone()
+  await phone.storage.setItem('booths/booth/records/0', '{"value":[]}')
+  vi.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'))
+
+  await phone.dispatch(updateBpm(77))
+
+  expect(await phone.storage.getAllKeys()).toEqual([`booths/booth/edits/${phone.select(selectEdits)[0].operationId}`])
+})
+
 test('edits keep their order across a restart when the clock was set back between them', async () => {
   const phone = startOfflinePhone()
   await phone.dispatch(updateBpm(77))
