@@ -94,7 +94,7 @@ export default {
     continue: '계속'
   },
   suspended: {
-    title: '스태프 권한이 일시 중지됐어요',
+    title: '스태프 권한 일시 중지',
     text: '{{boothName}}의 Pro가 끝났어요. 운영자가 갱신하면 여기서 바로 다시 열려요.'
   },
   deleting: {

@@ -4,7 +4,7 @@ export default {
   emptyTitle: '아직 스태프가 없어요',
   venuesOnly: '매장 전용',
   dj: {
-    title: '스태프는 매장 전용이에요',
+    title: '매장 전용 기능이에요',
     text: 'DJ 부스에서는 스태프를 초대할 수 없어요. 내 기기라면 몇 대에서든 로그인할 수 있어요.'
   },
   seats: '스태프 {{usedCount}} / {{maxCount}}명',
