@@ -8,7 +8,7 @@ export default {
       needsPro: 'Pro',
       needsVenue: '매장 전용'
     },
-    lockedTitle: '신청곡마다 신청서 한 장',
+    lockedTitle: '신청곡을 종이로',
     needsPro: 'Pro에서는 신청곡이 들어올 때마다 선반 위치와 손님 메모가 영수증 프린터로 출력돼요.',
     needsVenue: '신청서 출력은 매장용 Pro 기능이에요. DJ 부스에서는 사용할 수 없어요.',
     intro: '새 신청곡이 들어오면 신청서가 출력돼요. 이 기기와 같은 네트워크에 있는 ESC/POS 영수증 프린터를 연결하세요.',
@@ -24,7 +24,7 @@ export default {
     pairedTitle: '이 기기에 연결됨',
     change: '프린터·용지 변경',
     unpair: '연결 해제',
-    unpairTitle: '프린터 연결을 해제할까요?',
+    unpairTitle: '연결을 해제할까요?',
     unpairText: '이 기기에서 새 신청곡이 더 이상 출력되지 않아요.',
     keepOpen: '출력하려면 이 기기에서 Cueslip을 열어 두세요. 닫혀 있는 동안 놓친 신청서는 돌아와서 출력할 수 있어요.',
     printsWhileLocked: '영업 중에는 화면이 잠겨 있어도 이 기기에서 계속 출력돼요.',
