@@ -14,6 +14,8 @@ const MAX_LAG_RATIO = 0.69
 // Half and double tempo fit about equally. Listeners tap near two beats a second, so that breaks the tie.
 const PREFERRED_BPM = 125
 
+const MIN_PULSE_STRENGTH = 0.7
+
 // Speech, babble and noise score below this over a full window.
 const MIN_CONFIDENCE = 0.09
 const MIN_WINDOW_SEC = 7.5
@@ -45,6 +47,12 @@ function getSubdivisionStrength (autocorrelation, beatLag) {
   return EIGHTH_NOTE_WEIGHT * eighthNoteStrength + SIXTEENTH_NOTE_WEIGHT * interpolateAtLag(autocorrelation, beatLag / 4)
 }
 
+/** Equal beats with nothing between them, like a metronome's, have only one tempo, whatever the prior prefers. */
+function isUndividedPulse (autocorrelation, beatLag) {
+  return interpolateAtLag(autocorrelation, beatLag) > MIN_PULSE_STRENGTH &&
+    [2, 3, 4].every((divisor) => interpolateAtLag(autocorrelation, beatLag / divisor) < MIN_CONFIDENCE)
+}
+
 /** Returns `{ bpm, confidence }` from one autocorrelation per register. bpm is null when confidence is low. */
 export function getBestTempo ({ autocorrelations, frameRate }) {
   if (autocorrelations[0].length < MIN_WINDOW_SEC * frameRate) return { bpm: null, confidence: 0 }
@@ -59,5 +67,11 @@ export function getBestTempo ({ autocorrelations, frameRate }) {
     const score = priorWeight * (confidence + getSubdivisionStrength(meanAutocorrelation, beatLag))
     if (score > best.score) best = { score, bpm, confidence }
   }
-  return { bpm: best.confidence >= MIN_CONFIDENCE ? best.bpm : null, confidence: Math.min(1, Math.max(0, best.confidence)) }
+  const confidence = Math.min(1, Math.max(0, best.confidence))
+  if (confidence < MIN_CONFIDENCE) return { bpm: null, confidence }
+
+  const pulseBpm = [best.bpm * 2, best.bpm / 2].find((bpm) => (
+    Math.round(bpm) >= MIN_BPM && Math.round(bpm) <= MAX_BPM && isUndividedPulse(meanAutocorrelation, 60 * frameRate / bpm)
+  ))
+  return { bpm: pulseBpm ?? best.bpm, confidence }
 }
