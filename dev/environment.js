@@ -8,6 +8,7 @@ const TEST_PORT_OFFSET = 20
 export const host = process.env.CUESLIP_DEV_HOST ?? '127.0.0.1'
 export const devBasePort = Number(process.env.CUESLIP_BASE_PORT ?? DEFAULT_BASE_PORT)
 export const testBasePort = devBasePort + TEST_PORT_OFFSET
+export const bundleTestBasePort = testBasePort + TEST_PORT_OFFSET
 
 /** Points this process and its children at the emulators on ports, and keeps every tool off the network. */
 export function applyEmulatorEnvironment (ports) {

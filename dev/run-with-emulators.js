@@ -2,11 +2,9 @@
 // Runs COMMAND against the emulators on the test ports, starting them unless they are running already.
 // --server also starts dev/server.js. With no COMMAND, the emulators run until Ctrl-C.
 
-import { once } from 'node:events'
-
 import { getPorts } from './addresses.js'
 import { applyEmulatorEnvironment, testBasePort } from './environment.js'
-import { exitWithChildren, startChild, startService, superviseChildren } from './processes/child-processes.js'
+import { runFinalCommand, startService, superviseChildren } from './processes/child-processes.js'
 import { startEmulators, waitForEmulators } from './processes/emulators.js'
 import { assertPortsFree, isPortOpen, waitForPort } from './processes/tcp-ports.js'
 
@@ -26,6 +24,5 @@ await superviseChildren(async () => {
   }
 
   if (!command) return console.log('The test emulators are running. Press Ctrl-C to stop them.')
-  const [exitCode] = await once(startChild({ command, args }), 'exit')
-  await exitWithChildren(exitCode ?? 1)
+  await runFinalCommand({ command, args })
 })

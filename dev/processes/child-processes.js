@@ -6,7 +6,7 @@ import { once } from 'node:events'
 const runningChildren = new Set()
 let isStopping = false
 
-export async function exitWithChildren (exitCode) {
+async function exitWithChildren (exitCode) {
   if (isStopping) return
   isStopping = true
   await Promise.all([...runningChildren].map((child) => {
@@ -17,7 +17,7 @@ export async function exitWithChildren (exitCode) {
 }
 
 /** Each child leads its own process group, so that it and its descendants get exactly one SIGINT. */
-export function startChild ({ command, args, env, stdio = ['ignore', 'inherit', 'inherit'] }) {
+function startChild ({ command, args, env, stdio = ['ignore', 'inherit', 'inherit'] }) {
   const child = spawn(command, args, { stdio, detached: true, env: { ...process.env, ...env } })
   runningChildren.add(child)
   child.on('exit', () => runningChildren.delete(child))
@@ -36,6 +36,12 @@ export function startService ({ name, isQuiet = false, ...options }) {
     console.error(`${Buffer.concat(outputChunks)}\n${name} exited with exitCode=${exitCode}`)
     exitWithChildren(1)
   })
+}
+
+/** Runs a command to its end, then stops the services and exits with its code. */
+export async function runFinalCommand ({ command, args }) {
+  const [exitCode] = await once(startChild({ command, args }), 'exit')
+  await exitWithChildren(exitCode ?? 1)
 }
 
 /** Runs runSteps. A signal or an error stops the children; the error is printed as one line. */

@@ -21,17 +21,21 @@ function assertPrerequisites () {
 }
 
 // The CLI takes ports only from a configuration file, which must be in the same directory as the rules.
-function writeEmulatorConfig (ports) {
+function writeEmulatorConfig ({ ports, functionsSource }) {
   const configPath = `.firebase-dev-${ports.hub}.json`
   const emulators = {
     auth: { host, port: ports.auth },
     firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+    functions: { host, port: ports.functions },
+    eventarc: { host, port: ports.eventarc },
+    tasks: { host, port: ports.tasks },
     hub: { host, port: ports.hub },
     logging: { host, port: ports.logging },
     ui: { enabled: false },
     singleProjectMode: false
   }
-  writeFileSync(configPath, JSON.stringify({ firestore: { rules: 'firestore.rules' }, emulators }))
+  const functions = functionsSource && { source: functionsSource }
+  writeFileSync(configPath, JSON.stringify({ firestore: { rules: 'firestore.rules' }, functions, emulators }))
   process.on('exit', () => rmSync(configPath, { force: true }))
   return configPath
 }
@@ -40,13 +44,15 @@ export async function waitForEmulators (ports) {
   await Promise.all([ports.firestore, ports.auth].map(waitForPort))
 }
 
-export async function startEmulators (ports) {
+/** Starts Auth and Firestore, and the Functions emulator too when functionsSource names a directory. */
+export async function startEmulators (ports, { functionsSource } = {}) {
+  const emulatorNames = functionsSource ? 'auth,firestore,functions' : 'auth,firestore'
   assertPrerequisites()
   await assertPortsFree([ports.auth, ports.firestore, ports.firestoreWebsocket, ports.hub, ports.logging])
   startService({
     name: 'Firebase emulators',
     command: 'firebase',
-    args: ['emulators:start', '--only', 'auth,firestore', '--project', DEV_PROJECT_ID, '--config', writeEmulatorConfig(ports)],
+    args: ['emulators:start', '--only', emulatorNames, '--project', DEV_PROJECT_ID, '--config', writeEmulatorConfig({ ports, functionsSource })],
     isQuiet: true
   })
   await waitForEmulators(ports)
