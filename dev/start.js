@@ -2,6 +2,7 @@
 
 import { getPorts } from './addresses.js'
 import { applyEmulatorEnvironment, devBasePort, host } from './environment.js'
+import { startAuthMailLog } from './functions/auth-mail.js'
 import { startService, superviseChildren } from './processes/child-processes.js'
 import { startEmulators } from './processes/emulators.js'
 import { assertPortsFree, waitForPort } from './processes/tcp-ports.js'
@@ -37,4 +38,5 @@ await superviseChildren(async () => {
     command: process.execPath,
     args: ['--watch', '--watch-preserve-output', 'dev/server.js', String(devBasePort), '--demo']
   })
+  startAuthMailLog()
 })

@@ -12,14 +12,18 @@ import { getPorts } from '#dev/addresses.js'
 
 import { connectEmulators } from './connect-emulators.js'
 import { createFakeAdapters } from './create-fake-adapters.js'
+import { showSharedItem } from './show-shared-item.js'
 
 const host = location.hostname
 const ports = getPorts(Number(location.port))
 const firebase = connectEmulators({ host, ports, persistence: browserLocalPersistence })
 const adapters = { ...createFakeAdapters({ firebase }), storage: AsyncStorage }
-const { App, store } = createBoothApp({ firebase, adapters, config: { guestBaseUrl: `http://${host}:${ports.guest}` } })
+const { App, store, i18n } = createBoothApp({ firebase, adapters, config: { guestBaseUrl: `http://${host}:${ports.guest}` } })
 
 for (const eventName of ['online', 'offline']) addEventListener(eventName, () => adapters.network.setHasNetwork(navigator.onLine))
+i18n.on('languageChanged', (language) => { document.documentElement.lang = language })
+// Browser tests read the shared items instead.
+if (!navigator.webdriver) adapters.share.onShare = showSharedItem
 
 // The browser console and the browser tests command the fakes through this object.
 globalThis.cueslipPreview = {

@@ -9,6 +9,8 @@
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; font-synthesis: none; }
       #root { display: flex; }
+      :lang(ko) { word-break: keep-all; }
+      dialog[open] { display: grid; gap: 16px; font: 15px system-ui; white-space: pre-wrap; overflow-wrap: anywhere; }
     </style>
   </head>
   <body>
