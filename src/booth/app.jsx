@@ -14,7 +14,7 @@ import { createStore } from './store/create-store.js'
 
 /**
  * firebase is `{ auth, firestore, functions }`, adapters has one entry per native capability, and config is
- * `{ guestBaseUrl }`. Returns `{ App, store }`.
+ * `{ guestBaseUrl }`. Returns `{ App, store, i18n }`.
  */
 export function createBoothApp ({ firebase, adapters, config }) {
   const services = { backend: createBackend(firebase), adapters, config, i18n: createI18n() }
@@ -38,5 +38,5 @@ export function createBoothApp ({ firebase, adapters, config }) {
     )
   }
 
-  return { App, store }
+  return { App, store, i18n: services.i18n }
 }

@@ -9,7 +9,8 @@ async function shareFiles ({ uris, mimeType }) {
 async function shareTextFile ({ fileName, mimeType, text }) {
   const file = new File(Paths.cache, fileName)
   file.create({ overwrite: true })
-  file.write(text)
+  // iOS can drop a leading byte order mark from a string, and Excel needs it.
+  file.write(new TextEncoder().encode(text))
   await shareFiles({ uris: [file.uri], mimeType })
 }
 

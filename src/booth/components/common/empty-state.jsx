@@ -20,6 +20,6 @@ export function EmptyState ({ icon, illustration, title, text, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.xl },
-  text: { maxWidth: 340 },
+  text: { width: '100%', maxWidth: 340 },
   actions: { justifyContent: 'center', marginTop: SPACE.xs }
 })

@@ -48,7 +48,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.md },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
   chevron: { marginHorizontal: -6 },
   track: { width: 40, padding: 3, borderWidth: 1, borderColor: colors.textMuted },
   trackOn: { backgroundColor: colors.selection, borderColor: colors.selection },

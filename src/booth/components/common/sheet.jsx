@@ -62,7 +62,7 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
       onBackButtonPress={onClose}
       onModalHide={handleModalHide}
     >
-      <KeyboardAvoidingView behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]}>
+      <KeyboardAvoidingView testID='sheet' behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]}>
         <ScrollView keyboardShouldPersistTaps='handled' bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
           <View style={styles.header}>
             <View style={styles.titles}>

@@ -1,12 +1,11 @@
 // Renders every open screen, so that going back finds the list below with its scroll position and input.
 
 import { memo, useCallback, useMemo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useRoutes } from 'react-router-native'
 
-import { ConfirmSheet } from '#booth/components/common/confirm-sheet.jsx'
+import { DiscardSheet } from '#booth/components/common/discard-sheet.jsx'
 import { NowPlayingStrip } from '#booth/components/cue/now-playing-strip.jsx'
 import { useLayout } from '#booth/hooks/use-layout.js'
 import { ScreenContext, useHardwareBack } from '#booth/hooks/use-screen.js'
@@ -28,7 +27,6 @@ function RoutedScreen ({ entry }) {
 
 const StackEntry = memo(function StackEntry ({ entry, isRoot, isFocused }) {
   const styles = useStyles()
-  const { t } = useTranslation()
   const dispatch = useDispatch()
   const { StackItem } = useServices().adapters.screenStack
   const hasTabBar = !useLayout().hasTwoPanes && isRoot
@@ -55,16 +53,7 @@ const StackEntry = memo(function StackEntry ({ entry, isRoot, isFocused }) {
         {hasTabBar && !isCueTab && <NowPlayingStrip />}
         {hasTabBar && <TabBar />}
       </View>
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        title={t('common.discard.title')}
-        text={t('common.discard.text')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
-        onConfirm={closeScreen}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      <DiscardSheet isOpen={isConfirmingDiscard} onConfirm={closeScreen} onClose={() => setIsConfirmingDiscard(false)} />
     </StackItem>
   )
 })
