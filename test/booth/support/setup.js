@@ -7,3 +7,6 @@ jest.mock('react-native-localize', () => require('react-native-localize/mock'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 
 configure({ asyncUtilTimeout: 20_000 })
+
+// The app runs on real listeners and timers, whose updates arrive outside act(). Tests wait for them with findBy.
+beforeEach(() => { globalThis.IS_REACT_ACT_ENVIRONMENT = false })
