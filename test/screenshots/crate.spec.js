@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { expect } from '@playwright/test'
 
+import { syncFailed } from '#booth/store/crate.js'
 import { expireLocalEntitlement } from '#dev/functions/local-entitlement.js'
 import { createCatalogBooth, expectVisibleText, getButton, setHasNetwork } from '#test/e2e/support/crate.js'
 import { openBooth, openBoothPath, test } from '#test/e2e/support/pages.js'
@@ -17,6 +18,9 @@ test('a crate that has not loaded', async ({ page }) => {
   await openBooth({ page, account: ownerClient, path: '/crate' })
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible()
   await captureBoothScreen({ page, name: 'crate-loading' })
+
+  await page.evaluate((action) => globalThis.cueslipPreview.store.dispatch(action), syncFailed({ details: { code: 'UNKNOWN' } }))
+  await captureState({ page, name: 'crate-sync-error', expectedText: 'The server isn’t answering.' })
 
   await setHasNetwork(page, false)
   await captureState({ page, name: 'crate-not-loaded', expectedText: 'Connect once to download it.' })

@@ -7,12 +7,12 @@ import { connectionSlice, networkChanged } from '#booth/store/connection.js'
 import { crateSlice } from '#booth/store/crate.js'
 import { editQueueSlice } from '#booth/store/edit-queue.js'
 import { startCrateSync } from '#booth/sync/crate-sync.js'
+import { createFakeCrashReporter } from '#dev/booth/fakes/crash-reporter.js'
 import { createFakeStorage } from '#dev/booth/fakes/storage.js'
 
 /** Starts as the owner of boothId, offline unless backend is given. Starting again on the same storage is a restart. */
 export function startCratePhone ({ boothId, plan = 'free', backend, hasNetwork = Boolean(backend), storage = createFakeStorage() }) {
-  const reportedErrors = []
-  const adapters = { storage, crashReporter: { captureError: (error) => reportedErrors.push(error) } }
+  const adapters = { storage, crashReporter: createFakeCrashReporter() }
   const store = configureStore({
     reducer: combineSlices(accountSlice, connectionSlice, crateSlice, editQueueSlice),
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: { adapters } }, immutableCheck: false, serializableCheck: false })
@@ -33,5 +33,5 @@ export function startCratePhone ({ boothId, plan = 'free', backend, hasNetwork =
   setHasNetwork(hasNetwork)
   const stopSync = startCrateSync({ store, backend, adapters, boothId })
 
-  return { storage, reportedErrors, dispatch: store.dispatch, select, setHasNetwork, waitUntil, stopSync }
+  return { storage, dispatch: store.dispatch, select, setHasNetwork, waitUntil, stopSync }
 }

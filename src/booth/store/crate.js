@@ -40,7 +40,7 @@ export const crateSlice = createSlice({
 export const { documentsReceived, syncFailed } = crateSlice.actions
 export const { selectCollection, selectIsCrateLoaded, selectCrateSyncError } = crateSlice.selectors
 
-export const selectRecordsById = createSelector((state) => state.crate.records.documents, selectPendingEdits, applyRecordEdits)
+const selectRecordsById = createSelector((state) => state.crate.records.documents, selectPendingEdits, applyRecordEdits)
 export const selectRecords = createSelector(selectRecordsById, (recordsById) => [...recordsById.values()])
 export const selectRecordById = (state, recordId) => selectRecordsById(state).get(recordId)
 export const selectRecordCount = (state) => selectRecordsById(state).size

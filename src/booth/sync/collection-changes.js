@@ -72,7 +72,7 @@ function subscribeToLiveChanges ({ source, onData, onError }) {
 
 /** onData gets any of `{ documents, syncedUntilMs, isComplete }`. After onError the subscription retries by itself. */
 export function subscribeToCollectionChanges ({ source, onData, onError }) {
-  function subscribe (handlers) {
+  function startSubscription (handlers) {
     const abortController = new AbortController()
     const { signal } = abortController
     fetchChangePages({ source, signal, onData: handlers.onData }).then(() => {
@@ -85,5 +85,5 @@ export function subscribeToCollectionChanges ({ source, onData, onError }) {
     return () => abortController.abort()
   }
 
-  return subscribeWithRetry({ subscribe, onData, onError })
+  return subscribeWithRetry({ subscribe: startSubscription, onData, onError })
 }

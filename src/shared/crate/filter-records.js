@@ -1,10 +1,10 @@
 // The filters that Liner Notes opens the crate with.
 
-export const BIN_WIDTH = 10
+import { BIN_SIZE } from '#shared/stats/crate-stats.js'
 
 /** Returns the decade of a year, or the first BPM of a tempo's bin. */
 export function getBinStart (value) {
-  return Math.floor(value / BIN_WIDTH) * BIN_WIDTH
+  return Math.floor(value / BIN_SIZE) * BIN_SIZE
 }
 
 function isInBin (value, binStart) {

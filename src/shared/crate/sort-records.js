@@ -57,7 +57,7 @@ function getSections (entries) {
 
 /**
  * Returns sortRecords(records), which returns `{ records, sections: [{ label, startIndex }] }`. Hermes makes a native
- * call for each collator comparison, so it keeps its last order and places only the record objects that are new.
+ * call for each collator comparison, so it keeps its last order and inserts only the record objects that are new.
  */
 export function createRecordSorter ({ sortName, language }) {
   const collator = new Intl.Collator(language, { numeric: true })

@@ -8,7 +8,13 @@ import { createTestBooth } from '#test/support/booths.js'
 /** Takes the options of createTestBooth. The result also has getRecordId(title). */
 export async function createCatalogBooth ({ extraRecords = [], ...options } = {}) {
   const catalogRecords = CATALOG_ALBUMS.map(({ artist, title, year, genre, bpm, barcode, aliases, tracks }, albumIndex) => ({
-    ...{ artist, title, year, genre, bpm, barcode, aliases },
+    artist,
+    title,
+    year,
+    genre,
+    bpm,
+    barcode,
+    aliases,
     shelfLocation: `${genre[0]}-${String(albumIndex % 12 + 1).padStart(2, '0')}`,
     tracks: tracks.map(({ position, title, durationSec }) => ({ position, title, durationSec }))
   }))

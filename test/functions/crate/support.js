@@ -32,8 +32,8 @@ function createQuery ({ path, filters, order, cursor, maxCount }) {
 }
 
 /**
- * Starts a phone for a booth of createTestBooth, and waits for its crate. interceptCall({ functionName, sendCall })
- * stands between the phone and each callable. `readDocumentIds` lists every document that the phone downloaded.
+ * Starts a phone for a booth of createTestBooth, and waits for its crate. interceptCall({ sendCall })
+ * wraps each call to a callable. `readDocumentIds` lists every document that the phone downloaded.
  */
 export async function startPhone ({ booth: { boothId, ownerClient }, interceptCall = ({ sendCall }) => sendCall(), ...options }) {
   const readDocumentIds = []
@@ -44,7 +44,7 @@ export async function startPhone ({ booth: { boothId, ownerClient }, interceptCa
   }
 
   const backend = {
-    callFunction: (functionName, input) => interceptCall({ functionName, sendCall: () => ownerClient[functionName](input) }),
+    callFunction: (functionName, input) => interceptCall({ sendCall: () => ownerClient[functionName](input) }),
     fetchQuery: (descriptor) => fetchQueryDocuments(createQuery(descriptor)).then(recordReads),
     subscribeToQueryChanges: ({ descriptor, onData, onError }) => createQuery(descriptor).onSnapshot((snapshot) => {
       onData({ documents: recordReads(snapshot.docChanges().map((change) => getPlainDocument(change.doc))), isCurrent: true })

@@ -7,8 +7,8 @@ import { ButtonRow } from '#booth/components/common/button.jsx'
 import { Chip, ChipGroup } from '#booth/components/common/chip.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { SearchField } from '#booth/components/common/search-field.jsx'
-import { BIN_WIDTH } from '#shared/crate/filter-records.js'
 import { SORT_NAMES } from '#shared/crate/sort-records.js'
+import { BIN_SIZE } from '#shared/stats/crate-stats.js'
 import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
 
 function FilterChips ({ listParams: { genre, decade, bpm }, setListParams }) {
@@ -16,7 +16,7 @@ function FilterChips ({ listParams: { genre, decade, bpm }, setListParams }) {
   const filters = [
     genre.length > 0 && { label: genre.length === 1 ? genre[0] : t('crate.list.genres', { count: genre.length }), removal: { genre: [] } },
     decade !== null && { label: t('crate.list.decade', { decade }), removal: { decade: null } },
-    bpm !== null && { label: t('common.bpm', { bpm: `${bpm}–${bpm + BIN_WIDTH - 1}` }), removal: { bpm: null } }
+    bpm !== null && { label: t('common.bpm', { bpm: `${bpm}–${bpm + BIN_SIZE - 1}` }), removal: { bpm: null } }
   ].filter(Boolean)
   if (filters.length === 0) return null
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Screen } from '#booth/components/layout/screen.jsx'
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { useHardwareBack, useScreen } from '#booth/hooks/use-screen.js'
 import { formatCount } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
@@ -19,6 +20,7 @@ import { useRecordView } from './use-record-view.js'
 export function RecordListScreen ({ records, setId, banners, emptyState, searchAccessory, title, actions, footer }) {
   const { t } = useTranslation()
   const { isFocused } = useScreen()
+  const hasCount = !useLayout().isCompact && records.length > 0
   const view = useRecordView(records)
   const selection = useRecordSelection()
   const { selectedIds, endSelection } = selection
@@ -31,7 +33,7 @@ export function RecordListScreen ({ records, setId, banners, emptyState, searchA
         footer: <SelectionActions recordIds={[...selectedIds]} setId={setId} onDone={endSelection} />,
         onBack: endSelection
       }
-    : { title, titleDetail: records.length > 0 ? formatCount(view.records.length) : null, actions, footer }
+    : { title, titleDetail: hasCount ? formatCount(view.records.length) : null, actions, footer }
 
   return (
     <Screen {...screenProps}>

@@ -17,7 +17,7 @@ import { DeleteRecordsSheet } from './delete-records-sheet.jsx'
 import { TextEntrySheet } from './text-entry-sheet.jsx'
 import { useSheets } from './use-sheets.js'
 
-/** On the screen of the set with setId, removal from that set takes the place of deletion. */
+/** On the screen of the set with setId, removal from that set replaces deletion. */
 export function SelectionActions ({ recordIds, setId, onDone }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
