@@ -28,6 +28,10 @@ import styles from './crate-page.module.css'
 
 const SearchResults = createLazyComponent(() => import('#guest/components/crate/search-results.jsx'), 'SearchResults')
 
+// React skips an element that it has already rendered, so a keystroke renders neither of these.
+const HEADER = <BoothHeader />
+const DOCK = <TabBar hasNowPlayingStrip />
+
 /** The first screenful of the inlined records, which needs neither the search code nor the virtualizer. */
 function FirstRecords ({ layout }) {
   const records = useSelector(selectRecords)
@@ -56,7 +60,7 @@ export function CratePage () {
   }
 
   return (
-    <Page isWide header={<BoothHeader />} dock={<TabBar hasNowPlayingStrip />} initialScrollY={savedScrollY}>
+    <Page isWide header={HEADER} dock={DOCK} initialScrollY={savedScrollY}>
       <div className={styles.banner}><ClosedBanner /></div>
       {isEmpty && (
         <EmptyState icon={mdiAlbum} title={t('crate.emptyTitle')} text={t('crate.emptyText')}>

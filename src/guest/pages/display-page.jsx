@@ -13,6 +13,7 @@ import { selectBooth } from '#guest/store/booth.js'
 import { selectNowPlaying, selectPublicHeartCount, selectQueueEntries } from '#guest/store/queue.js'
 import textStyles from '#guest/styles/text.module.css'
 import { getGuestUrl } from '#shared/guest-url.js'
+import { formatCueSubtitle, getCueTitle } from '#shared/queue/cue-text.js'
 import { formatCount, formatDetails } from '#shared/text/format.js'
 
 import styles from './display-page.module.css'
@@ -27,8 +28,8 @@ function NowPlaying ({ boothName }) {
     <section className={styles.nowPlaying}>
       {nowPlaying && <h2 className={liveStyles.label}>{formatDetails([t('nowPlaying.title'), heartCount > 0 && `♥ ${formatCount(heartCount)}`])}</h2>}
       <CoverWithDisc record={nowPlaying ?? { artist: boothName, title: boothName }} size='50vmin' isSpinning={Boolean(nowPlaying)} />
-      <p className={styles.title}>{nowPlaying ? nowPlaying.trackTitle ?? nowPlaying.title : t('display.idleTitle')}</p>
-      {nowPlaying && <p className={`${textStyles.oneLine} ${styles.artist}`}>{formatDetails([nowPlaying.artist, nowPlaying.trackTitle && nowPlaying.title])}</p>}
+      <p className={styles.title}>{nowPlaying ? getCueTitle(nowPlaying) : t('display.idleTitle')}</p>
+      {nowPlaying && <p className={`${textStyles.oneLine} ${styles.artist}`}>{formatCueSubtitle(nowPlaying)}</p>}
     </section>
   )
 }

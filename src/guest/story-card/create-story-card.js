@@ -1,6 +1,6 @@
 // Renders the "just cued" card. Its content stays clear of the top and bottom, which story apps cover with controls.
 
-import { formatDetails } from '#shared/text/format.js'
+import { formatCueSubtitle, getCueTitle } from '#shared/queue/cue-text.js'
 
 import { drawRecord } from './draw-record.js'
 import { wrapText } from './wrap-text.js'
@@ -61,8 +61,8 @@ function drawCard ({ canvasContext, cue, coverImage, boothName, headline }) {
 
   canvasContext.fillStyle = colors.onAccent
   headline.split('\n').reduce((top, text) => drawText(canvasContext, { text, style: TEXT_STYLES.headline, top }), HEADLINE_TOP)
-  const detailsTop = drawText(canvasContext, { text: cue.trackTitle ?? cue.title, style: TEXT_STYLES.title, top: TITLE_TOP, maxLineCount: 2 })
-  drawText(canvasContext, { text: formatDetails([cue.artist, cue.trackTitle && cue.title]), style: TEXT_STYLES.details, top: detailsTop, maxLineCount: 2 })
+  const detailsTop = drawText(canvasContext, { text: getCueTitle(cue), style: TEXT_STYLES.title, top: TITLE_TOP, maxLineCount: 2 })
+  drawText(canvasContext, { text: formatCueSubtitle(cue), style: TEXT_STYLES.details, top: detailsTop, maxLineCount: 2 })
   drawText(canvasContext, { text: boothName, style: TEXT_STYLES.boothName, top: FOOTER_TOP, maxWidth: BOOTH_NAME_WIDTH })
   drawText(canvasContext, { text: 'CUESLIP', style: TEXT_STYLES.brand, top: FOOTER_TOP })
 }

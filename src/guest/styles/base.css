@@ -21,8 +21,10 @@
 }
 
 :root {
-  --font-body: 'Commit Mono', ui-monospace, system-ui, sans-serif;
-  --font-display: 'Departure Mono', ui-monospace, system-ui, sans-serif;
+  /* Naming these spares a system font search for each new character, and gives kanji their Japanese forms. */
+  --font-cjk: 'Hiragino Sans', 'Apple SD Gothic Neo', 'Noto Sans CJK JP';
+  --font-body: 'Commit Mono', ui-monospace, var(--font-cjk), sans-serif;
+  --font-display: 'Departure Mono', ui-monospace, var(--font-cjk), sans-serif;
   --column-width: 560px;
   --safe-bottom: env(safe-area-inset-bottom, 0px);
   color-scheme: light dark;

@@ -1,5 +1,5 @@
 import textStyles from '#guest/styles/text.module.css'
-import { formatDetails } from '#shared/text/format.js'
+import { formatCueHeading, formatCueSubtitle } from '#shared/queue/cue-text.js'
 
 import { Cover } from './cover.jsx'
 import styles from './cue-summary.module.css'
@@ -10,8 +10,8 @@ export function CueSummary ({ cue, coverSize }) {
     <div className={styles.summary}>
       <Cover record={cue} size={coverSize} />
       <p className={styles.lines}>
-        <strong className={textStyles.oneLine}>{cue.trackTitle ? `${cue.trackPosition} ${cue.trackTitle}` : cue.title}</strong>
-        <span className={`${textStyles.oneLine} ${textStyles.secondary}`}>{formatDetails([cue.artist, cue.trackTitle && cue.title])}</span>
+        <strong className={textStyles.oneLine}>{formatCueHeading(cue)}</strong>
+        <span className={`${textStyles.oneLine} ${textStyles.secondary}`}>{formatCueSubtitle(cue)}</span>
       </p>
     </div>
   )

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 import { Link } from 'react-router-dom'
 
@@ -20,7 +20,8 @@ function RecordMark ({ recordId }) {
   return hasPlayed && <span className={styles.mark} data-status='played'>{t('crate.playedMark')}</span>
 }
 
-const RecordTile = memo(function RecordTile ({ record, matchedTrackTitle }) {
+const RecordTile = memo(function RecordTile ({ record, getMatchedTrackTitle }) {
+  const matchedTrackTitle = useMemo(() => getMatchedTrackTitle?.(record), [getMatchedTrackTitle, record])
   return (
     <li>
       <Link to={getRecordPath({ recordId: record.id })} state={{ isFromCrate: true, matchedTrackTitle }} className={styles.tile}>
@@ -36,13 +37,17 @@ const RecordTile = memo(function RecordTile ({ record, matchedTrackTitle }) {
   )
 })
 
-/** layout comes from useGridLayout. offsetY is the height of the rows above records that are not rendered. */
-export function RecordGrid ({ records, layout, offsetY = 0, getMatchedTrackTitle }) {
+/**
+ * Renders records from the row at firstRowIndex down. layout comes from useGridLayout. A tile's key is its cell, so
+ * that new search results update the existing elements instead of replacing them.
+ */
+export function RecordGrid ({ records, layout, firstRowIndex = 0, getMatchedTrackTitle }) {
   const t = useTranslator()
-  const style = { gridTemplateColumns: `repeat(${layout.columnCount}, minmax(0, 1fr))`, gridAutoRows: layout.rowHeight, paddingTop: offsetY }
+  const { columnCount, rowHeight } = layout
+  const style = { gridTemplateColumns: `repeat(${columnCount}, minmax(0, 1fr))`, gridAutoRows: rowHeight, paddingTop: firstRowIndex * rowHeight }
   return (
     <ul aria-label={t('crate.records')} className={styles.grid} style={style}>
-      {records.map((record) => <RecordTile key={record.id} record={record} matchedTrackTitle={getMatchedTrackTitle?.(record)} />)}
+      {records.map((record, index) => <RecordTile key={firstRowIndex * columnCount + index} record={record} getMatchedTrackTitle={getMatchedTrackTitle} />)}
     </ul>
   )
 }

@@ -2,7 +2,7 @@
 
 import { mdiMagnify } from '@mdi/js'
 import { createSelector } from '@reduxjs/toolkit'
-import { useMemo } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { Button } from '#guest/components/common/button.jsx'
@@ -26,12 +26,13 @@ export function SearchResults ({ filters: { query, genre, decade }, layout, onCl
     () => filterByFacets({ records: searchRecords({ searchIndex, query }), genre, decade }),
     [searchIndex, query, genre, decade]
   )
+  const getMatchedTrackTitle = useCallback((record) => getMatchedTrack({ record, query })?.title, [query])
   const isFiltered = Boolean(query || genre || decade)
 
   return (
     <>
       <p role='status' className='visually-hidden'>{isFiltered && isComplete && t('crate.resultCount', { count: records.length })}</p>
-      <VirtualRecordGrid records={records} layout={layout} getMatchedTrackTitle={(record) => getMatchedTrack({ record, query })?.title} />
+      <VirtualRecordGrid records={records} layout={layout} getMatchedTrackTitle={getMatchedTrackTitle} />
       {!isComplete && <Skeleton shape='tile' itemCount={layout.columnCount} />}
       {isComplete && records.length === 0 && (
         <EmptyState icon={mdiMagnify} title={t('crate.noResultsTitle')} text={t('crate.noResultsText')}>

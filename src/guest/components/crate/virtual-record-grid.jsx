@@ -1,5 +1,5 @@
 import { useWindowVirtualizer } from '@tanstack/react-virtual'
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react'
 
 import { RecordGrid } from './record-grid.jsx'
 
@@ -11,7 +11,9 @@ export function VirtualRecordGrid ({ records, layout, ...gridProps }) {
   const containerRef = useRef(null)
   const [scrollMargin, setScrollMargin] = useState(0)
   const rowCount = Math.ceil(records.length / columnCount)
-  const virtualizer = useWindowVirtualizer({ count: rowCount, estimateSize: () => rowHeight, overscan: OVERSCAN_ROW_COUNT, scrollMargin })
+  // New search results paint their visible rows first, and the rows around them in a later render.
+  const overscan = useDeferredValue(records) === records ? OVERSCAN_ROW_COUNT : 0
+  const virtualizer = useWindowVirtualizer({ count: rowCount, estimateSize: () => rowHeight, overscan, scrollMargin })
 
   useLayoutEffect(() => {
     setScrollMargin(containerRef.current.offsetTop)
@@ -23,7 +25,7 @@ export function VirtualRecordGrid ({ records, layout, ...gridProps }) {
   const visibleRecords = records.slice(firstRowIndex * columnCount, (firstRowIndex + rows.length) * columnCount)
   return (
     <div ref={containerRef} style={{ height: rowCount * rowHeight }}>
-      <RecordGrid records={visibleRecords} layout={layout} offsetY={firstRowIndex * rowHeight} {...gridProps} />
+      <RecordGrid records={visibleRecords} layout={layout} firstRowIndex={firstRowIndex} {...gridProps} />
     </div>
   )
 }

@@ -11,6 +11,7 @@ import { useTranslator } from '#guest/hooks/use-translator.js'
 import { getErrorText } from '#guest/i18n/translate.js'
 import { PATHS } from '#guest/routes.js'
 import { alertDismissed } from '#guest/store/alerts.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatDetails } from '#shared/text/format.js'
 
 import styles from './alert-card.module.css'
@@ -20,7 +21,7 @@ const ALERT_DURATION_MS = 8000
 /** By kind of alert, a function that returns `{ art, title, text, path }`. */
 const CONTENT_GETTERS = {
   playing: ({ cue }, t) => ({
-    art: <CoverWithDisc isSpinning record={cue} size='88px' />, title: t('alerts.playing'), text: cue.trackTitle ?? cue.title, path: PATHS.status
+    art: <CoverWithDisc isSpinning record={cue} size='88px' />, title: t('alerts.playing'), text: getCueTitle(cue), path: PATHS.status
   }),
   passed: ({ cue }, t) => ({
     art: <Cover record={cue} size={44} />, title: t(`status.passReasons.${cue.passReason}`), text: cue.reply ?? cue.title, path: PATHS.status

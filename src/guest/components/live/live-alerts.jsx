@@ -6,6 +6,7 @@ import { useTranslator } from '#guest/hooks/use-translator.js'
 import { selectAlerts } from '#guest/store/alerts.js'
 import { selectGuestCues } from '#guest/store/guest.js'
 import { selectNowPlaying, selectQueueEntries } from '#guest/store/queue.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { getQueuePosition } from '#shared/queue/queue-order.js'
 
 import { AlertCard } from './alert-card.jsx'
@@ -18,11 +19,11 @@ function Announcements () {
   const cues = useSelector(selectGuestCues)
   const positionTexts = cues?.filter((cue) => cue.status === 'waiting').map((cue) => {
     const position = getQueuePosition({ queueEntries, cueId: cue.id })
-    return position && `${cue.trackTitle ?? cue.title}: ${t('crate.waitingMark', { position })}. `
+    return position && `${getCueTitle(cue)}: ${t('crate.waitingMark', { position })}. `
   })
   return (
     <div className='visually-hidden'>
-      <p role='status'>{nowPlaying && t('nowPlaying.announcement', { title: nowPlaying.trackTitle ?? nowPlaying.title, artist: nowPlaying.artist })}</p>
+      <p role='status'>{nowPlaying && t('nowPlaying.announcement', { title: getCueTitle(nowPlaying), artist: nowPlaying.artist })}</p>
       <p role='status'>{positionTexts?.join('')}</p>
     </div>
   )

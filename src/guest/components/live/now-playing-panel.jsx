@@ -1,6 +1,7 @@
 import { CoverWithDisc } from '#guest/components/common/cover.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import textStyles from '#guest/styles/text.module.css'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 
 import { HeartablePanel, HeartButton } from './hearts.jsx'
 import liveStyles from './live-panel.module.css'
@@ -16,7 +17,7 @@ export function NowPlayingPanel ({ nowPlaying }) {
       <div className={styles.record}>
         <CoverWithDisc isSpinning record={nowPlaying} size='min(88px, 22vw)' />
         <div className={styles.lines}>
-          <p className={`${textStyles.title} ${styles.title}`}>{nowPlaying.trackTitle ?? nowPlaying.title}</p>
+          <p className={`${textStyles.title} ${styles.title}`}>{getCueTitle(nowPlaying)}</p>
           <p className={textStyles.oneLine}>{nowPlaying.artist}</p>
           <div className={styles.heartRow}>
             <HeartButton cueId={nowPlaying.cueId} />

@@ -5,6 +5,7 @@ import { useRequest } from '#guest/hooks/use-request.js'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import { withdrawCue } from '#guest/store/guest-actions.js'
 import textStyles from '#guest/styles/text.module.css'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 
 export function CancelCueSheet ({ cue, onClose }) {
   const t = useTranslator()
@@ -16,7 +17,7 @@ export function CancelCueSheet ({ cue, onClose }) {
 
   return (
     <Sheet title={t('status.cancelTitle')} onClose={onClose}>
-      <p className={textStyles.muted}>{t('status.cancelText', { title: cue.trackTitle ?? cue.title })}</p>
+      <p className={textStyles.muted}>{t('status.cancelText', { title: getCueTitle(cue) })}</p>
       <ErrorBanner error={error} />
       <Button onClick={onClose}>{t('status.cancelKeep')}</Button>
       <Button variant='solid' aria-busy={isPending} onClick={handleConfirm}>{t(isPending ? 'record.sending' : 'status.cancelConfirm')}</Button>

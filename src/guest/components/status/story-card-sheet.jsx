@@ -7,6 +7,7 @@ import { Sheet } from '#guest/components/common/sheet.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import { selectBooth } from '#guest/store/booth.js'
 import { createStoryCard } from '#guest/story-card/create-story-card.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 
 import styles from './story-card-sheet.module.css'
 
@@ -33,7 +34,7 @@ export function StoryCardSheet ({ cue, onClose }) {
     <Sheet title={t('storyCard.title')} onClose={onClose}>
       <ErrorBanner error={error} />
       {!card && !error && <div role='progressbar' aria-label={t('common.loading')} className={styles.card} />}
-      {card && <img src={card.dataUrl} alt={t('storyCard.imageLabel', { title: cue.trackTitle ?? cue.title })} className={styles.card} />}
+      {card && <img src={card.dataUrl} alt={t('storyCard.imageLabel', { title: getCueTitle(cue) })} className={styles.card} />}
       {canShare && <Button variant='accent' onClick={handleShare}>{t('status.share')}</Button>}
       {card && !canShare && <p className={styles.hint}>{t('storyCard.longPress')}</p>}
     </Sheet>
