@@ -3,6 +3,7 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { showToast } from '#booth/components/common/toast.jsx'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { getOrderBetween } from '#shared/queue/queue-order.js'
 
 import { actionEnded, changeStarted, selectPlayingCue, selectWaitingCues } from './queue.js'
@@ -45,7 +46,7 @@ function undoCueAction (cueId) {
 
 function offerUndo ({ cue, textKey }) {
   return (dispatch, getState, { i18n }) => showToast({
-    text: i18n.t(textKey, { title: cue.trackTitle ?? cue.title }),
+    text: i18n.t(textKey, { title: getCueTitle(cue) }),
     action: { label: i18n.t('cue.undo'), onPress: () => dispatch(undoCueAction(cue.id)) }
   })
 }

@@ -1,5 +1,6 @@
 // A night's set list, and its two shared forms: story cards and text.
 
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatClockTime, formatDate, formatDetails } from '#shared/text/format.js'
 
 // The first card also shows covers, so it holds fewer rows.
@@ -28,6 +29,6 @@ export function formatSessionDate ({ cues, language }) {
 }
 
 export function formatSetList ({ setList, boothName, dateText, timeZone }) {
-  const lines = setList.map((cue) => `${formatClockTime({ timeMs: cue.playedAt, timeZone })}  ${cue.artist} – ${cue.trackTitle ?? cue.title}`)
+  const lines = setList.map((cue) => `${formatClockTime({ timeMs: cue.playedAt, timeZone })}  ${cue.artist} – ${getCueTitle(cue)}`)
   return [formatDetails([boothName, dateText]), '', ...lines].join('\n')
 }

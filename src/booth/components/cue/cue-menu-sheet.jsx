@@ -8,6 +8,7 @@ import { PATHS } from '#booth/routes.js'
 import { selectIsOwner } from '#booth/store/account.js'
 import { moveCue } from '#booth/store/cue-actions.js'
 import { selectWaitingCues } from '#booth/store/queue.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 
 export function CueMenuSheet ({ cue, onMute, ...sheetProps }) {
   const { t } = useTranslation()
@@ -31,5 +32,5 @@ export function CueMenuSheet ({ cue, onMute, ...sheetProps }) {
     guestId && { label: t('cue.messageGuest', { nickname }), icon: 'message-outline', onPress: () => navigate(generatePath(PATHS.thread, { guestId })) },
     guestId && isOwner && { label: t('inbox.muteGuest', { nickname }), icon: 'account-cancel-outline', color: 'error', onPress: onMute }
   ]
-  return <MenuSheet eyebrow={cue.artist} title={cue.trackTitle ?? cue.title} items={items} {...sheetProps} />
+  return <MenuSheet eyebrow={cue.artist} title={getCueTitle(cue)} items={items} {...sheetProps} />
 }

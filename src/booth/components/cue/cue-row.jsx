@@ -17,6 +17,7 @@ import { selectIsOnline } from '#booth/store/connection.js'
 import { selectRecordById } from '#booth/store/crate.js'
 import { passCue, playCue } from '#booth/store/cue-actions.js'
 import { createStylesHook } from '#booth/theme/theme.js'
+import { formatCueHeading, formatCueSubtitle, getCueTitle } from '#shared/queue/cue-text.js'
 import { formatDetails } from '#shared/text/format.js'
 import { DURATIONS_MS, SPACE } from '#shared/theme/tokens.js'
 
@@ -47,8 +48,8 @@ function CueSummary ({ cue, isExpanded, onPress }) {
     <Touchable aria-expanded={isExpanded} style={styles.summary} onPress={onPress}>
       <View testID='cue-cover'><Cover record={cue} size={isCompact ? 44 : 56} /></View>
       <View style={styles.texts}>
-        <AppText variant='bodyStrong' numberOfLines={lineCount}>{cue.trackTitle ? `${cue.trackPosition} ${cue.trackTitle}` : cue.title}</AppText>
-        <AppText variant='secondary' color='textMuted' numberOfLines={lineCount}>{formatDetails([cue.artist, cue.trackTitle && cue.title])}</AppText>
+        <AppText variant='bodyStrong' numberOfLines={lineCount}>{formatCueHeading(cue)}</AppText>
+        <AppText variant='secondary' color='textMuted' numberOfLines={lineCount}>{formatCueSubtitle(cue)}</AppText>
         {Boolean(facts) && <AppText variant='label' color='textMuted' numberOfLines={lineCount}>{facts}</AppText>}
       </View>
     </Touchable>
@@ -70,7 +71,7 @@ export const CueRow = memo(function CueRow ({ cue, isExpanded, onExpand, onOpenS
       <View style={styles.firstLine}>
         <CueSummary cue={cue} isExpanded={isExpanded} onPress={() => onExpand(cue.id)} />
         {!isExpanded && !isCompact && (
-          <IconButton icon='play' label={t('cue.playTitle', { title: cue.trackTitle ?? cue.title })} isOutlined isDisabled={isDisabled} onPress={handlePlay} />
+          <IconButton icon='play' label={t('cue.playTitle', { title: getCueTitle(cue) })} isOutlined isDisabled={isDisabled} onPress={handlePlay} />
         )}
         <DragHandle isDisabled={isDisabled} />
       </View>

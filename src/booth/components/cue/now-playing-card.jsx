@@ -11,6 +11,7 @@ import { useNowMs } from '#booth/hooks/use-now-ms.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { finishCue } from '#booth/store/cue-actions.js'
 import { useColors } from '#booth/theme/theme.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatDetails, formatDuration } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
@@ -49,7 +50,7 @@ export function NowPlayingCard ({ cue, bpmReadout }) {
       <View style={styles.line}>
         <CoverWithDisc record={cue} size={isCompact ? 64 : 88} isSpinning />
         <View accessible aria-live='polite' style={styles.fill}>
-          <AppText variant='headline' numberOfLines={2}>{cue.trackTitle ?? cue.title}</AppText>
+          <AppText variant='headline' numberOfLines={2}>{getCueTitle(cue)}</AppText>
           <AppText variant='secondary' numberOfLines={1}>{cue.artist}</AppText>
           {Boolean(cue.trackTitle) && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{formatDetails([cue.title, cue.trackPosition])}</AppText>}
           {Boolean(cue.guestId) && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{t('cue.forGuest', { nickname: cue.nickname })}</AppText>}

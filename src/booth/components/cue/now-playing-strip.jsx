@@ -9,6 +9,7 @@ import { LivePanel } from '#booth/components/common/live-panel.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
 import { PATHS } from '#booth/routes.js'
 import { selectPlayingCue, selectWaitingCount } from '#booth/store/queue.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 /** Keeps the playing record and the waiting count in view on the other tabs. */
@@ -24,7 +25,7 @@ export function NowPlayingStrip () {
       <Touchable accessibilityHint={t('cue.openCueHint')} style={styles.strip} onPress={() => navigate(PATHS.cue)}>
         {cue && <Cover record={cue} size={40} />}
         <View style={styles.texts}>
-          <AppText variant='secondaryStrong' numberOfLines={1}>{cue ? cue.trackTitle ?? cue.title : t('cue.nothingPlaying')}</AppText>
+          <AppText variant='secondaryStrong' numberOfLines={1}>{cue ? getCueTitle(cue) : t('cue.nothingPlaying')}</AppText>
           {cue && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{cue.artist}</AppText>}
         </View>
         <AppText variant='liveLabel'>{t('cue.waitingCount', { count: waitingCount })}</AppText>

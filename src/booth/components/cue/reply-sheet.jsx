@@ -11,6 +11,7 @@ import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useLiveDocument } from '#booth/hooks/use-live-data.js'
 import { sendReply } from '#booth/store/cue-actions.js'
 import { getBoothPath } from '#shared/documents/paths.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { createTextSchema } from '#shared/schemas/fields.js'
 import { TEXT_LIMITS } from '#shared/text/text-limits.js'
 
@@ -32,7 +33,7 @@ export function ReplySheet ({ cue, isOpen, onClose }) {
   }, { hasInlineError: true })
 
   return (
-    <Sheet isOpen={isOpen} eyebrow={cue.trackTitle ?? cue.title} title={t('cue.reply')} onClose={onClose}>
+    <Sheet isOpen={isOpen} eyebrow={getCueTitle(cue)} title={t('cue.reply')} onClose={onClose}>
       <CueNote author={cue.nickname} text={cue.note} />
       <QuickReplies names={QUICK_REPLY_NAMES} guestLanguage={guest?.language} onSelect={setReply} />
       <TextField label={t('cue.reply')} placeholder={t('cue.replyPlaceholder')} isLabelHidden multiline graphemeLimit={TEXT_LIMITS.reply} value={reply} onChangeText={setReply} />

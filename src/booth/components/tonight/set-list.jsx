@@ -10,6 +10,7 @@ import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { HeartCount, useLiveHeartCount } from '#booth/components/cue/heart-count.jsx'
 import { PATHS } from '#booth/routes.js'
 import { createStylesHook } from '#booth/theme/theme.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { getSessionSummary } from '#shared/queue/session-summary.js'
 import { getSetList } from '#shared/set-list/set-list.js'
 import { formatClockTime } from '#shared/text/format.js'
@@ -37,7 +38,7 @@ function renderPlayedCue ({ item: cue }) {
   return (
     <RecordRow
       record={cue}
-      title={cue.trackTitle ?? cue.title}
+      title={getCueTitle(cue)}
       titleColor={cue.status === 'playing' ? 'accentText' : 'text'}
       leading={<AppText variant='secondary' color='textMuted'>{formatClockTime({ timeMs: cue.playedAt })}</AppText>}
       trailing={<HeartCount count={cue.hearts} />}

@@ -7,6 +7,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { CoverWithDisc } from '#booth/components/common/cover-with-disc.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
 import { useColors } from '#booth/theme/theme.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatClockTime } from '#shared/text/format.js'
 
 const WIDTH_UNITS = 360
@@ -33,7 +34,7 @@ function CardRow ({ cue, number, heightUnits, unit }) {
     <View style={[styles.line, { height: heightUnits * unit, gap: 10 * unit, borderTopWidth: 0.7 * unit, borderColor: colors.onAccent }]}>
       <CardText variant='headline' size={18 * unit} style={styles.fixed}>{String(number).padStart(2, '0')}</CardText>
       <View style={styles.fill}>
-        <CardText variant='bodyStrong' size={12.5 * unit}>{cue.trackTitle ?? cue.title}</CardText>
+        <CardText variant='bodyStrong' size={12.5 * unit}>{getCueTitle(cue)}</CardText>
         <CardText size={10.5 * unit}>{cue.artist}</CardText>
       </View>
       <CardText size={10.5 * unit} style={styles.fixed}>{formatClockTime({ timeMs: cue.playedAt })}</CardText>
