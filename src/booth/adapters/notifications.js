@@ -4,6 +4,8 @@ import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@not
 import escapeHtml from 'escape-html'
 import { Platform } from 'react-native'
 
+const CHANNEL_ID = 'alerts'
+
 // Without a press action, tapping an Android notification does not open the app.
 export const ANDROID_NOTIFICATION_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
 
@@ -35,13 +37,13 @@ export const notifications = {
   requestPermission: () => notifee.requestPermission().then(isAuthorized),
 
   async showAlert ({ title, body, path, channelName }) {
-    const channelId = await notifee.createChannel({ id: 'alerts', name: channelName, importance: AndroidImportance.HIGH })
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName, importance: AndroidImportance.HIGH })
     await notifee.displayNotification({
       id: path,
       title: formatText(title),
       body: formatText(body),
       data: { path },
-      android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId }
+      android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId: CHANNEL_ID }
     })
   },
 
