@@ -29,7 +29,8 @@ async function buildPlatformBundle ({ platform, platformDirectory, cacheDirector
   ], { cwd: PROJECT_DIRECTORY, stdio: 'inherit', env: { ...process.env, TMPDIR: cacheDirectory, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } })
 
   assertNoDevSources(JSON.parse(await readFile(sourceMapPath, 'utf8')).sources)
-  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', join(platformDirectory, 'index.hbc'), bundlePath], { stdio: 'inherit' })
+  // This bytecode only proves that Hermes accepts the bundle, so it skips the slow optimizer.
+  execFileSync(HERMESC_PATH, ['-O0', '-w', '-emit-binary', '-out', join(platformDirectory, 'index.hbc'), bundlePath], { stdio: 'inherit' })
 }
 
 /** Writes the bundle, its source map, its Hermes bytecode and its assets to ios/ and android/ in outputDirectory. */
