@@ -4,6 +4,7 @@ import { ERROR_CODES, getErrorCode } from '#shared/error-codes.js'
 
 import { addRecord } from './crate-edits.js'
 import { selectRecords } from './crate.js'
+import { scanLookedUp } from './scans.js'
 import { showError } from './show-error.js'
 
 export function selectRecordByBarcode (state, barcode) {
@@ -24,4 +25,8 @@ export function addRecordByBarcode (barcode) {
       return { status: 'failed' }
     }
   }
+}
+
+export function lookUpScan (barcode) {
+  return async (dispatch) => dispatch(scanLookedUp({ barcode, ...await dispatch(addRecordByBarcode(barcode)) }))
 }
