@@ -12,9 +12,11 @@ import { getGuestUrl } from '#shared/guest-url.js'
 
 import { loadModule } from './backend/load-module.js'
 import { AppShell } from './components/layout/app-shell.jsx'
+import { connectionChanged } from './store/connection.js'
 import { createStore } from './store/create-store.js'
 import { loadLanguage } from './store/locale.js'
 import { selectChosenLanguage } from './store/preferences.js'
+import { subscribeToConnection } from './sync/page-lifecycle.js'
 
 // With v7_startTransition, the current page stays on screen while the next one's code loads.
 const ROUTER_FLAGS = { v7_startTransition: true, v7_relativeSplatPath: true }
@@ -31,6 +33,7 @@ export async function createGuestApp ({ loadFirebase }) {
   }
 
   const store = createStore({ pageData, services: { loadBackend } })
+  subscribeToConnection((connection) => store.dispatch(connectionChanged(connection)))
   const chosenLanguage = selectChosenLanguage(store.getState())
   if (chosenLanguage && chosenLanguage !== pageData.language) await store.dispatch(loadLanguage(chosenLanguage))
 

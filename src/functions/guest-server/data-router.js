@@ -12,6 +12,7 @@ import { createCatalogRow } from '#shared/guest-page/catalog-rows.js'
 
 import { requireIdParams } from './id-params.js'
 import { getRecordDetails } from './public-record.js'
+import { getLastChangeMs } from './sync-catalog.js'
 
 const DATA_CACHE_CONTROL = 'public, max-age=0, s-maxage=10'
 const IMAGE_CACHE_CONTROL = 'public, max-age=31536000, immutable'
@@ -58,7 +59,12 @@ export function createDataRouter ({ context, catalogReader }) {
 
   router.get('/api/:qrSlug/catalog', boothMiddleware, async (request, response) => {
     const records = await catalogReader.fetchOpenRecords(response.locals)
-    sendData(response, { version: getCatalogVersion(records), facets: getCatalogFacets(records), rows: records.map(createCatalogRow) })
+    sendData(response, {
+      version: getCatalogVersion(records),
+      lastChangeMs: getLastChangeMs(records),
+      facets: getCatalogFacets(records),
+      rows: records.map(createCatalogRow)
+    })
   })
 
   router.get('/api/:qrSlug/track-titles', boothMiddleware, async (request, response) => {

@@ -5,8 +5,8 @@ export function isAvailableRecord (record) {
   return Boolean(record) && !record.isDeleted && record.isAvailable
 }
 
-export function getCatalogRecord ({ id, artist, title, year, genre, coverUrl, aliases, addedAt, tracks }) {
-  return { id, artist, title, year, genre, coverUrl, aliases, addedAt, trackTitles: tracks.map((track) => track.title) }
+export function getCatalogRecord ({ id, artist, title, year, genre, coverUrl, aliases, addedAt, updatedAt, tracks }) {
+  return { id, artist, title, year, genre, coverUrl, aliases, addedAt, updatedAt, trackTitles: tracks.map((track) => track.title) }
 }
 
 export function getRecordDetails ({ id, artist, title, year, genre, coverUrl, sourceLinks, tracks }) {

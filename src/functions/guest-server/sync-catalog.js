@@ -17,6 +17,10 @@ function compareNewestFirst (first, second) {
   return second.addedAt - first.addedAt || (first.id < second.id ? 1 : -1)
 }
 
+export function getLastChangeMs (records) {
+  return records.reduce((latestMs, record) => Math.max(latestMs, record.updatedAt), 0)
+}
+
 function applyChanges ({ records, changedRecords }) {
   if (changedRecords.length === 0) return records
   const recordsById = new Map(records.map((record) => [record.id, record]))
@@ -35,7 +39,7 @@ export async function syncCatalog ({ context, boothId, previousCatalog }) {
   const catalog = {
     records: applyChanges({ records: baseCatalog.records, changedRecords }),
     cursor,
-    lastChangeMs: changedRecords.reduce((latestMs, record) => Math.max(latestMs, record.updatedAt), baseCatalog.lastChangeMs),
+    lastChangeMs: Math.max(baseCatalog.lastChangeMs, getLastChangeMs(changedRecords)),
     unstoredChangeCount: baseCatalog.unstoredChangeCount + changedRecords.length
   }
   if (catalog.unstoredChangeCount <= MAX_UNSTORED_CHANGE_COUNT) return catalog

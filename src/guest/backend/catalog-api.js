@@ -14,7 +14,7 @@ async function fetchJson ({ booth, path, signal }) {
   return response.json()
 }
 
-/** Returns `{ version, facets, rows }`, or null when the booth does not exist. */
+/** Returns `{ version, lastChangeMs, facets, rows }`, or null when the booth does not exist. */
 export function fetchCatalog ({ booth, signal }) {
   return fetchJson({ booth, path: 'catalog', signal })
 }

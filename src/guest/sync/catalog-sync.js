@@ -36,7 +36,7 @@ export function startCatalogSync ({ store }) {
   const { dispatch } = store
   const searchModulePromise = loadModule(() => import('#shared/search/search-records.js'))
   let abortController = null
-  let completeVersion = null
+  let completeRevision = null
   let resolveFirstAttempt
   const firstAttemptPromise = new Promise((resolve) => { resolveFirstAttempt = resolve })
 
@@ -57,13 +57,14 @@ export function startCatalogSync ({ store }) {
     const catalog = await fetchCatalog({ booth, signal })
     reportConnection(true)
     if (!catalog) return dispatch(boothDeleted())
-    if (catalog.version === completeVersion) return
-    completeVersion = null
+    const revision = `${catalog.version}:${catalog.lastChangeMs}`
+    if (revision === completeRevision) return
+    completeRevision = null
 
     const [titles] = await Promise.all([fetchTrackTitles({ booth, signal }), publishCatalog({ ...catalog, signal })])
     if (titles?.version !== catalog.version) throw new Error(`track titles of version=${titles?.version} do not fit version=${catalog.version}`)
     await publishCatalog({ ...catalog, ...titles, signal })
-    completeVersion = catalog.version
+    completeRevision = revision
   }
 
   function refreshCatalog () {

@@ -1,9 +1,11 @@
 // The page's one source of network and visibility transitions. Its subscriptions last as long as the page.
 
-export function subscribeToNetwork (onChange) {
-  const reportNetwork = () => onChange(navigator.onLine)
+/** Calls onChange({ source, isConnected }) when the browser goes offline or online, or a chunk fails to load. */
+export function subscribeToConnection (onChange) {
+  const reportNetwork = () => onChange({ source: 'network', isConnected: navigator.onLine })
   window.addEventListener('online', reportNetwork)
   window.addEventListener('offline', reportNetwork)
+  window.addEventListener('vite:preloadError', () => onChange({ source: 'modules', isConnected: false }))
 }
 
 /** Calls onResume when the tab becomes visible again, or the network returns. */

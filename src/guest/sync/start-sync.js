@@ -6,10 +6,10 @@ import { createChime } from '#guest/audio/chime.js'
 import { loadModule } from '#guest/backend/load-module.js'
 import { preloadPages } from '#guest/pages/page-routes.jsx'
 import { PATHS } from '#guest/routes.js'
-import { connectionChanged } from '#guest/store/connection.js'
 
 import { startCatalogSync } from './catalog-sync.js'
-import { subscribeToNetwork } from './page-lifecycle.js'
+
+const MAX_CATALOG_WAIT_MS = 2000
 
 function isCurrentPath (path) {
   return matchPath(`/b/:qrSlug${path}`, location.pathname) !== null
@@ -17,13 +17,12 @@ function isCurrentPath (path) {
 
 export async function startSync ({ store, loadBackend }) {
   const chime = createChime()
-  subscribeToNetwork((isConnected) => store.dispatch(connectionChanged({ source: 'network', isConnected })))
 
   if (!isCurrentPath(PATHS.display)) {
     preloadPages()
     const recordsPromise = startCatalogSync({ store })
     // The crate page is useful without live data, so its records get the whole connection first.
-    if (isCurrentPath(PATHS.crate)) await recordsPromise
+    if (isCurrentPath(PATHS.crate)) await Promise.race([recordsPromise, new Promise((resolve) => setTimeout(resolve, MAX_CATALOG_WAIT_MS))])
   }
 
   const [{ startLiveSync }, backend] = await Promise.all([loadModule(() => import('./live-sync.js')), loadBackend()])

@@ -1,0 +1,70 @@
+import { expect } from '@playwright/test'
+
+import { getCueButton, getRecordTiles, openGuestPage } from '#test/e2e/support/guest-page.js'
+import { test } from '#test/e2e/support/pages.js'
+import { context } from '#test/support/backend.js'
+import { createOpenBooth } from '#test/support/booths.js'
+import { openNewSet } from '#test/support/open-set.js'
+
+test('Back restores the search and the scroll offset', async ({ guestPage }) => {
+  await openGuestPage({ guestPage, booth: await createOpenBooth({ recordCount: 60 }) })
+  await guestPage.getByRole('searchbox').fill('album')
+  await expect(guestPage.getByRole('main').getByRole('status')).toHaveText('60 records')
+  await guestPage.evaluate(() => window.scrollTo(0, 3400))
+  const recordTile = getRecordTiles(guestPage).filter({ hasText: 'Album 28' })
+  await recordTile.hover()
+  const expectedScrollY = await guestPage.evaluate(() => window.scrollY)
+  await recordTile.click()
+  await expect(getCueButton(guestPage)).toBeVisible()
+
+  await guestPage.goBack()
+
+  await expect(guestPage.getByRole('searchbox')).toHaveValue('album')
+  await expect(recordTile).toBeInViewport()
+  expect(await guestPage.evaluate(() => window.scrollY)).toBe(expectedScrollY)
+})
+
+test('a track title composed with a Korean input method opens its record with that track selected', async ({ guestPage }) => {
+  const records = [{ artist: 'Sade', title: 'Promise' }, { artist: '유재하', title: '사랑하기 때문에', tracks: [{ position: 'B2', title: '지난 날' }] }]
+  await openGuestPage({ guestPage, booth: await createOpenBooth({ records }) })
+  const session = await guestPage.context().newCDPSession(guestPage)
+  await guestPage.getByRole('searchbox').focus()
+
+  for (const compositionSteps of [['ㅈ', '지'], ['ㄴ', '나', '난']]) {
+    for (const text of compositionSteps) await session.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 })
+    await session.send('Input.insertText', { text: compositionSteps.at(-1) })
+  }
+  await expect(guestPage.getByRole('searchbox')).toHaveValue('지난')
+  await getRecordTiles(guestPage).filter({ hasText: '♪ 지난 날' }).click()
+
+  await expect(guestPage.getByRole('radio', { name: '지난 날' })).toBeChecked()
+})
+
+test('the grid follows a change of the open set', async ({ guestPage }) => {
+  const booth = await createOpenBooth({ recordCount: 3 })
+  await openGuestPage({ guestPage, booth })
+  await expect(getRecordTiles(guestPage)).toHaveCount(3)
+
+  await openNewSet({ booth, recordIds: [booth.recordIds[1]] })
+
+  await expect(getRecordTiles(guestPage)).toHaveText([/Album 2/])
+})
+
+test('the chosen language outlasts a reload', async ({ guestPage }) => {
+  await openGuestPage({ guestPage, booth: await createOpenBooth() })
+  await guestPage.getByRole('combobox', { name: 'Language' }).selectOption('ja')
+
+  await guestPage.reload()
+
+  await expect(guestPage.getByRole('banner')).toContainText('受付中')
+  await expect(guestPage.locator('html')).toHaveAttribute('lang', 'ja')
+})
+
+test('an open page says so when its booth is deleted', async ({ guestPage }) => {
+  const booth = await createOpenBooth()
+  await openGuestPage({ guestPage, booth })
+
+  await context.firestore.doc(`booths/${booth.boothId}`).delete()
+
+  await expect(guestPage.getByRole('heading', { name: 'No booth here' })).toBeVisible()
+})
