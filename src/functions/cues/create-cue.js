@@ -9,7 +9,8 @@ import { getWindowState } from '#shared/schedule/window-state.js'
 
 import { assertBelowCap, assertRecordExists, assertSameCueRequest } from './cue-assertions.js'
 import { createCueDocument, getCuedTrack } from './cue-document.js'
-import { assertQueueNotFull, assertRecordNotWaiting, fetchWaitingCount, writeQueueEntry } from './queue.js'
+import { fetchQueueSize, reserveQueueSlot } from './queue-limit.js'
+import { assertRecordNotWaiting, writeQueueEntry } from './queue.js'
 
 export const CUE_RATE_LIMIT = { name: 'cues', maxCount: 20, windowMs: 60_000 }
 
@@ -44,9 +45,9 @@ export function createCue ({ context, caller, input }) {
     const cueRef = refs.cues.doc(cueId)
     const guestRef = refs.guests.doc(guestId)
     const recordStatsRef = refs.recordStats.doc(recordId)
-    const [[booth, storedCue, storedGuest, record, recordStats], waitingCount] = await Promise.all([
+    const [[booth, storedCue, storedGuest, record, recordStats], queueSize] = await Promise.all([
       fetchDocuments(transaction, [refs.booth, cueRef, guestRef, refs.records.doc(recordId), recordStatsRef]),
-      fetchWaitingCount(refs)
+      fetchQueueSize(refs)
     ])
     if (storedCue) return assertSameCueRequest({ storedCue, guestId, recordId })
 
@@ -65,7 +66,7 @@ export function createCue ({ context, caller, input }) {
       await assertRecordNotWaiting({ scope, sessionId, recordId })
       if (booth.isNoRepeatsEnabled) await assertRecordNotPlayed({ scope, sessionId, recordId })
     }
-    assertQueueNotFull(waitingCount)
+    reserveQueueSlot(queueSize)
 
     const priorCueCount = recordStats?.cueCount ?? 0
     const cue = createCueDocument({ booth, record, track, guestRequest: { guestId, nickname, note, priorCueCount }, nowMs })

@@ -7,7 +7,8 @@ import { runSessionTransaction, SESSION_REQUIRED } from '#functions/sessions/sta
 import { assertRecordExists, assertSameCueRequest } from './cue-assertions.js'
 import { createCueDocument, getCuedTrack } from './cue-document.js'
 import { advancePlayback, getPlayingFields } from './playback.js'
-import { assertQueueNotFull, assertRecordNotWaiting, fetchWaitingCount, writeQueueEntry } from './queue.js'
+import { fetchQueueSize, reserveQueueSlot } from './queue-limit.js'
+import { assertRecordNotWaiting, writeQueueEntry } from './queue.js'
 
 async function createPlayingCue ({ scope, cueRef, cue }) {
   const finishedCue = await advancePlayback({ scope, sessionId: cue.sessionId, nextCue: { ...cue, id: cueRef.id } })
@@ -16,7 +17,7 @@ async function createPlayingCue ({ scope, cueRef, cue }) {
 
 async function createWaitingCue ({ scope, cueRef, cue }) {
   await assertRecordNotWaiting({ scope, sessionId: cue.sessionId, recordId: cue.recordId })
-  assertQueueNotFull(await fetchWaitingCount(scope.refs))
+  reserveQueueSlot(await fetchQueueSize(scope.refs))
   scope.transaction.create(cueRef, cue)
   writeQueueEntry({ scope, cue: { ...cue, id: cueRef.id } })
 }

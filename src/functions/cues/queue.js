@@ -9,31 +9,9 @@ import { getQueuePosition } from '#shared/queue/queue-order.js'
 
 import { getPublicCue } from './cue-document.js'
 
-export const MAX_WAITING_CUE_COUNT = 300
-
-const pendingCountsByBoothId = new Map()
-
 /** Only the active session has waiting cues, so the query needs no session id. */
 export function getWaitingCuesQuery (refs) {
   return refs.cues.where('status', '==', 'waiting')
-}
-
-/**
- * Counts outside any transaction, where the query would lock out every other cue. Concurrent callers share one query,
- * and a burst can overshoot the limit by the number of cues in flight.
- */
-export function fetchWaitingCount (refs) {
-  const boothId = refs.booth.id
-  if (!pendingCountsByBoothId.has(boothId)) {
-    const pendingCount = fetchDocumentCount(getWaitingCuesQuery(refs)).finally(() => pendingCountsByBoothId.delete(boothId))
-    pendingCountsByBoothId.set(boothId, pendingCount)
-  }
-  return pendingCountsByBoothId.get(boothId)
-}
-
-export function assertQueueNotFull (waitingCount) {
-  if (waitingCount < MAX_WAITING_CUE_COUNT) return
-  throw createCodedError({ code: ERROR_CODES.QUEUE_FULL, message: `waitingCount=${waitingCount} has reached the limit of ${MAX_WAITING_CUE_COUNT}` })
 }
 
 async function fetchEntryPosition ({ entriesRef, entry }) {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 
 import { CUE_RATE_LIMIT } from '#functions/cues/create-cue.js'
-import { MAX_WAITING_CUE_COUNT } from '#functions/cues/queue.js'
+import { MAX_WAITING_CUE_COUNT } from '#functions/cues/queue-limit.js'
 import { getBoothRefs } from '#functions/sessions/booth-transaction.js'
 import { clock, context, createGuestClient } from '#test/support/backend.js'
 import { createRecordFields, createTestBooth } from '#test/support/booths.js'
@@ -114,16 +114,32 @@ test('createCue rejects with RATE_LIMITED until the rate window of that guest en
   expect(await requestCue(booth, { recordIndex: maxCount, guestClient })).toBe('OK')
 })
 
-test('the queue takes its 300th cue and rejects the next with QUEUE_FULL, from a guest or the operator', async () => {
-  const booth = await createBoothWithCues()
-  const { cues } = getBoothRefs({ context, ...booth })
-  const batch = context.firestore.batch()
-  for (let cueCount = 1; cueCount < MAX_WAITING_CUE_COUNT; cueCount++) batch.create(cues.doc(), { sessionId: booth.sessionId, status: 'waiting' })
-  await batch.commit()
+describe('a queue with one free slot', () => {
+  async function createNearlyFullBooth () {
+    const booth = await createBoothWithCues()
+    const { cues } = getBoothRefs({ context, ...booth })
+    const batch = context.firestore.batch()
+    for (let cueCount = 1; cueCount < MAX_WAITING_CUE_COUNT; cueCount++) batch.create(cues.doc(), { sessionId: booth.sessionId, status: 'waiting' })
+    await batch.commit()
+    return booth
+  }
 
-  expect([
-    await requestCue(booth),
-    await requestCue(booth, { recordIndex: 1 }),
-    await getResultCode(booth.ownerClient.createOperatorCue({ cueId: 'own', recordId: booth.recordIds[1], shouldPlayNow: false }))
-  ]).toEqual(['OK', 'QUEUE_FULL', 'QUEUE_FULL'])
+  test('takes one cue and rejects the next with QUEUE_FULL, from a guest or the operator', async () => {
+    const booth = await createNearlyFullBooth()
+
+    expect([
+      await requestCue(booth),
+      await requestCue(booth, { recordIndex: 1 }),
+      await getResultCode(booth.ownerClient.createOperatorCue({ cueId: 'own', recordId: booth.recordIds[1], shouldPlayNow: false }))
+    ]).toEqual(['OK', 'QUEUE_FULL', 'QUEUE_FULL'])
+  })
+
+  test('takes another cue as soon as one is passed', async () => {
+    const booth = await createNearlyFullBooth()
+    await requestCue(booth, { cueId: 'last' })
+
+    await booth.ownerClient.passCue({ cueId: 'last' })
+
+    expect(await requestCue(booth, { recordIndex: 1 })).toBe('OK')
+  })
 })
