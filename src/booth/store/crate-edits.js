@@ -4,11 +4,10 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { getIdUnion } from '#shared/crate/apply-edits.js'
-import { parseBarcode } from '#shared/crate/barcode.js'
 import { getBatches } from '#shared/crate/batches.js'
 import { assertSetSize, MAX_EDIT_RECORD_COUNT } from '#shared/crate/crate-limits.js'
+import { createDuplicateError, getDuplicateRecord } from '#shared/crate/duplicates.js'
 import { createLimitError, createReadOnlyError } from '#shared/crate/plan-rules.js'
-import { createDuplicateError, DUPLICATE_FIELDS, getRecordKey } from '#shared/crate/record-key.js'
 
 import {
   selectIsAtLimit, selectMaxDocumentCount, selectReadOnlyRecordIds, selectReadOnlySetIds, selectRecordById, selectRecords,
@@ -18,14 +17,6 @@ import { enqueueEdit } from './edit-queue-thunks.js'
 
 function assertUnderLimit ({ state, collectionName }) {
   if (selectIsAtLimit(state, collectionName)) throw createLimitError({ collectionName, maxCount: selectMaxDocumentCount(state, collectionName) })
-}
-
-function assertNoDuplicate ({ records, fields }) {
-  const values = { recordKey: getRecordKey(fields), barcode: parseBarcode(fields.barcode ?? '') }
-  for (const field of DUPLICATE_FIELDS.filter((name) => values[name])) {
-    const duplicate = records.find((record) => record[field] === values[field])
-    if (duplicate) throw createDuplicateError(duplicate.id)
-  }
 }
 
 function assertSetEditable ({ state, setId }) {
@@ -45,7 +36,8 @@ function enqueueBatchedEdits ({ type, input }) {
 /** Resolves to the id of the new record. */
 export function addRecord ({ fields }) {
   return async (dispatch, getState) => {
-    assertNoDuplicate({ records: selectRecords(getState()), fields })
+    const duplicate = getDuplicateRecord({ records: selectRecords(getState()), fields })
+    if (duplicate) throw createDuplicateError(duplicate.id)
     assertUnderLimit({ state: getState(), collectionName: 'records' })
 
     const recordId = nanoid()

@@ -1,7 +1,5 @@
 // The spelling-independent form of a name, for duplicate detection and sorting.
 
-import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
-
 const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g
 const ARTICLE_PATTERN = /^the\s+|,\s*the$/
 const NON_WORD_PATTERN = /[^\p{L}\p{N}\p{M}]/gu
@@ -20,11 +18,4 @@ function getNameKey (name) {
 /** Returns the value of a record's `recordKey` field. */
 export function getRecordKey ({ artist, title }) {
   return `${getNameKey(artist)}\n${getNameKey(title)}`
-}
-
-/** Two records that have the same non-null value in one of these fields are duplicates. */
-export const DUPLICATE_FIELDS = ['barcode', 'recordKey']
-
-export function createDuplicateError (recordId) {
-  return createCodedError({ code: ERROR_CODES.DUPLICATE_RECORD, message: `fields duplicate recordId=${recordId}`, details: { recordId } })
 }

@@ -108,6 +108,23 @@ test('addRecords adds what fits and reports each row in input order', async () =
   ])
 })
 
+test('addRecords adds self-titled albums of different years once each', async () => {
+  const { boothId } = await createTestBooth({ records: [{ artist: 'Weezer', title: 'Weezer', year: 1994 }] })
+  const records = [2001, 1994, 2008, 2001].map((year) => createNewRecord({ artist: 'Weezer', title: 'Weezer', year }))
+
+  const results = await addRecords({ context, boothId, records })
+
+  expect(results.map((result) => result.status)).toEqual(['added', 'duplicate', 'added', 'duplicate'])
+})
+
+test('a record without a year is still a duplicate after a lookup has filled the year of the first', async () => {
+  const { ownerClient } = await createTestBooth()
+  const [{ artist, title }] = CATALOG_ALBUMS
+  await ownerClient.addRecord(createAddInput({ artist, title, enrichmentStatus: 'pending' }))
+
+  await expect(ownerClient.addRecord(createAddInput({ artist, title }))).rejects.toMatchObject(getRefusal('DUPLICATE_RECORD'))
+})
+
 test('addRecords finds duplicates of stored records and of an earlier batch in a large input', async () => {
   const { boothId, recordIds } = await createTestBooth({ plan: 'pro', recordCount: 1 })
   const firstBatch = Array.from({ length: 500 }, () => createNewRecord())

@@ -74,6 +74,14 @@ test.each([
   expect(phone.select(selectEdits)).toEqual([])
 })
 
+test('self-titled albums of different years are both queued', async () => {
+  const phone = startOfflinePhone({ recordCount: 0 })
+
+  for (const year of [1994, 2001]) await phone.dispatch(addRecord({ fields: { artist: 'Weezer', title: 'Weezer', year } }))
+
+  expect(phone.select(selectRecords)).toMatchObject([{ year: 1994 }, { year: 2001 }])
+})
+
 test('queued sets count toward the free limit', async () => {
   const phone = startOfflinePhone()
   for (const name of ['First', 'Second', 'Third']) await phone.dispatch(createSet({ name }))
