@@ -57,6 +57,8 @@ test('CSV file, preview and column mapping', async ({ page }) => {
   await getButton(page, /^Album title/).click()
   await page.getByRole('radio', { name: /Journey/ }).click()
   await expect(getButton(page, 'Import 2 records')).toBeEnabled()
+  await page.getByRole('switch', { name: 'First row is a header' }).click()
+  await expect(getButton(page, 'Import 1 record')).toBeEnabled()
   await getButton(page, /^Encoding/).click()
   await captureState({ page, name: 'csv-encoding-sheet', text: 'Korean Excel' })
   await page.getByRole('radio', { name: /Windows-1252/ }).click()

@@ -5,9 +5,8 @@ import { useServices } from './use-services.js'
 import { IMPORT_CALL_OPTIONS } from './use-start-import.js'
 
 /**
- * Holds the picked file as source, `{ fileName, fileBase64, columnMapping, encoding }`, and the server's preview of it.
- * columnMapping and encoding are null until the owner chooses them. A change applies only once it is previewed, so
- * what is imported is always what was shown.
+ * Holds the picked file and the owner's settings as source, which is the input of importCsv, and the server's
+ * preview of it. A change applies only once it is previewed, so what is imported is always what was shown.
  */
 export function useCsvPreview () {
   const { backend, adapters } = useServices()
@@ -23,7 +22,7 @@ export function useCsvPreview () {
   async function pickFile () {
     const file = await adapters.documentPicker.pickCsvFile()
     if (!file) return
-    const pickedSource = { fileName: file.name, fileBase64: file.base64, columnMapping: null, encoding: null }
+    const pickedSource = { fileName: file.name, fileBase64: file.base64, columnMapping: null, encoding: null, isFirstRowHeader: false }
     setSource(pickedSource)
     setPreview(null)
     await fetchPreview(pickedSource)

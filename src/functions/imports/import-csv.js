@@ -12,9 +12,9 @@ import { getItemCounts } from './item-chunks.js'
 const PREVIEW_RATE_LIMIT = { name: 'csvPreviews', maxCount: 30, windowMs: 60_000 }
 const PREVIEW_ITEM_COUNT = 5
 
-async function parseUploadedCsv ({ fileBase64, columnMapping, encoding }) {
+async function parseUploadedCsv ({ fileBase64, columnMapping, encoding, isFirstRowHeader }) {
   const { parseCrateCsv } = await import('./parse-crate-csv.js')
-  return parseCrateCsv({ bytes: Buffer.from(fileBase64, 'base64'), columnMapping, encoding })
+  return parseCrateCsv({ bytes: Buffer.from(fileBase64, 'base64'), columnMapping, encoding, isFirstRowHeader })
 }
 
 function createCsvItems ({ records, recordRowNumbers, skippedRows, warnings }) {
@@ -35,6 +35,7 @@ export async function previewCsv ({ context, caller, input }) {
   const getFirstItems = (listName) => items.filter((item) => isItemInList({ item, listName })).slice(0, PREVIEW_ITEM_COUNT)
   return {
     encoding: csv.encoding,
+    isHeaderRecognized: csv.isHeaderRecognized,
     columns: csv.columns,
     columnMapping: csv.columnMapping,
     itemCounts: getItemCounts(items),

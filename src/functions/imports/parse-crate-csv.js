@@ -62,13 +62,14 @@ function parseRecordRows ({ rows, layout }) {
 }
 
 /**
- * columnMapping (field name to 0-based column index) and encoding override what is detected. Returns:
+ * columnMapping (field name to 0-based column index) and encoding override what is detected. isFirstRowHeader
+ * applies when no header is recognized. Returns:
  * - records, and the row of each in recordRowNumbers;
  * - skippedRows, `[{ rowNumber, reason, artist, title, fields }]`, which is every row while artist or title is unmapped;
  * - warnings, `[{ rowNumber, field, reason, value }]`, on the cells of records;
- * - the encoding and columnMapping in effect, and columns, `[{ name, sampleValue }]`, for choosing others.
+ * - the encoding and columnMapping in effect, isHeaderRecognized, and columns, `[{ name, sampleValue }]`.
  */
-export function parseCrateCsv ({ bytes, columnMapping, encoding: chosenEncoding }) {
+export function parseCrateCsv ({ bytes, columnMapping, encoding: chosenEncoding, isFirstRowHeader = false }) {
   assertFileSize(bytes.length)
   const encoding = chosenEncoding ?? chardet.detect(bytes)
   if (!iconv.encodingExists(encoding)) throw createNotTextError(`encoding=${encoding} is not supported`)
@@ -76,7 +77,8 @@ export function parseCrateCsv ({ bytes, columnMapping, encoding: chosenEncoding 
   assertIsText(text)
 
   const rows = parseCsvRows(text)
-  const headerRow = findHeaderRow(rows)
+  const recognizedHeaderRow = findHeaderRow(rows)
+  const headerRow = recognizedHeaderRow ?? (isFirstRowHeader ? rows[0] : null)
   const dataRows = rows.slice(rows.indexOf(headerRow) + 1)
   if (dataRows.length === 0) throw createCodedError({ code: ERROR_CODES.FILE_EMPTY, message: 'file has no data rows' })
   assertRowCount(dataRows.length)
@@ -92,6 +94,7 @@ export function parseCrateCsv ({ bytes, columnMapping, encoding: chosenEncoding 
     ...parseRecordRows({ rows: rows.filter((row) => !isHeadingRow({ row, layout })), layout }),
     encoding,
     columnMapping: layout.columnMapping,
+    isHeaderRecognized: recognizedHeaderRow !== null,
     columns: getColumns({ layout, dataRows })
   }
 }

@@ -19,7 +19,8 @@ export const importReferenceSchema = z.object({ importId: importIdSchema })
 export const previewCsvSchema = z.object({
   fileBase64: z.string(),
   columnMapping: z.partialRecord(z.enum(CSV_FIELDS), z.int().min(0).lt(MAX_CSV_COLUMN_COUNT)).nullish(),
-  encoding: z.enum(CSV_ENCODINGS).nullish()
+  encoding: z.enum(CSV_ENCODINGS).nullish(),
+  isFirstRowHeader: z.boolean().default(false)
 })
 
 export const importCsvSchema = previewCsvSchema.extend({ importId: importIdSchema, fileName: z.string().max(1000) })

@@ -58,6 +58,12 @@ test('a partly recognized header is not imported as a record', () => {
   expect(parseCrateCsv({ bytes, columnMapping: { artist: 0, title: 1 } }).records).toEqual([AJA])
 })
 
+test('an unrecognized header is not imported as a record with isFirstRowHeader', () => {
+  const bytes = Buffer.from('Interpret,Platte\nSteely Dan,Aja')
+
+  expect(parseCrateCsv({ bytes, columnMapping: { artist: 0, title: 1 }, isFirstRowHeader: true }).records).toEqual([AJA])
+})
+
 test('a chosen encoding replaces the detected one', () => {
   const bytes = iconv.encode('artist,title\nBjörk,Début', 'Macintosh')
 

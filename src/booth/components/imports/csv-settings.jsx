@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
-import { CheckRow, ListRow } from '#booth/components/common/list-row.jsx'
+import { CheckRow, ListRow, SwitchRow } from '#booth/components/common/list-row.jsx'
 import { SheetRows } from '#booth/components/common/menu-sheet.jsx'
 import { Sheet } from '#booth/components/common/sheet.jsx'
 import { assignColumn, CSV_ENCODINGS, CSV_FIELDS, REQUIRED_CSV_FIELDS } from '#shared/imports/csv-file.js'
@@ -53,13 +53,21 @@ function ColumnRow ({ field, preview: { columns, columnMapping }, isDisabled, on
   )
 }
 
-/** encoding is the owner's choice, or null. onChange receives `{ columnMapping }` or `{ encoding }`. */
-export function CsvSettings ({ preview, encoding, isDisabled, onChange }) {
+/** source and preview come from useCsvPreview. onChange receives the changed fields of source. */
+export function CsvSettings ({ source, preview, isDisabled, onChange }) {
   const { t } = useTranslation()
   const encodingOptions = CSV_ENCODINGS.map((name) => ({ value: name, label: name, detail: t(`imports.encodings.${name}`) }))
   return (
     <>
       <FramedSection title={t('imports.csv.columns')} hasRows>
+        {!preview.isHeaderRecognized && (
+          <SwitchRow
+            label={t('imports.csv.firstRowIsHeader')}
+            isOn={source.isFirstRowHeader}
+            isDisabled={isDisabled}
+            onChange={(isFirstRowHeader) => onChange({ isFirstRowHeader })}
+          />
+        )}
         {CSV_FIELDS.map((field) => <ColumnRow key={field} field={field} preview={preview} isDisabled={isDisabled} onChange={onChange} />)}
       </FramedSection>
       <FramedSection title={t('imports.csv.text')} hasRows>
@@ -68,7 +76,7 @@ export function CsvSettings ({ preview, encoding, isDisabled, onChange }) {
           detail={t('imports.csv.encodingHint')}
           value={preview.encoding}
           options={[{ value: null, label: t('imports.csv.detectEncoding') }, ...encodingOptions]}
-          selectedValue={encoding}
+          selectedValue={source.encoding}
           isDisabled={isDisabled}
           onChange={(name) => onChange({ encoding: name })}
         />

@@ -61,7 +61,7 @@ export function CsvImportScreen () {
         )}
         {source && !preview && isPending && <SkeletonRows rowCount={5} coverSize={44} />}
         {isMapped && <CsvPreview preview={preview} />}
-        {preview && <CsvSettings preview={preview} encoding={source.encoding} isDisabled={isPending} onChange={changeSource} />}
+        {preview && <CsvSettings source={source} preview={preview} isDisabled={isPending} onChange={changeSource} />}
       </ScreenScroll>
     </Screen>
   )

@@ -112,6 +112,7 @@ export default {
     skippedRows: 'Will be skipped',
     moreRows: 'and {{count, number}} more',
     columns: 'Columns',
+    firstRowIsHeader: 'First row is a header',
     columnNumber: 'Column {{number}}',
     chooseColumn: 'Choose a column',
     noColumn: 'None',

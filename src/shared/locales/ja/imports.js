@@ -109,6 +109,7 @@ export default {
     skippedRows: 'スキップされる行',
     moreRows: 'ほか{{count, number}}件',
     columns: '列の割り当て',
+    firstRowIsHeader: '1行目は見出し',
     columnNumber: '{{number}}列目',
     chooseColumn: '列を選択',
     noColumn: 'なし',

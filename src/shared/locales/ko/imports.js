@@ -109,6 +109,7 @@ export default {
     skippedRows: '건너뛸 행',
     moreRows: '외 {{count, number}}개',
     columns: '열 연결',
+    firstRowIsHeader: '첫 행은 머리글',
     columnNumber: '{{number}}번째 열',
     chooseColumn: '열을 선택하세요',
     noColumn: '없음',
