@@ -21,7 +21,7 @@ const SAMPLE_VARIANTS = [
 async function applyVariant ({ page, variant, setLanguage }) {
   await page.setViewportSize({ width: variant.width, height: HEIGHTS_BY_WIDTH[variant.width] })
   await page.emulateMedia({ colorScheme: variant.colorScheme })
-  await setLanguage(variant.language)
+  await setLanguage(variant.language, variant.colorScheme)
   await page.waitForTimeout(LAYOUT_DELAY_MS)
 }
 
@@ -35,6 +35,7 @@ export async function captureVariants ({ page, name, setLanguage }) {
 }
 
 export function captureBoothScreen ({ page, name }) {
-  const setLanguage = (language) => page.evaluate((value) => globalThis.cueslipPreview.setPreferences({ language: value }), language)
+  // react-native-web can miss a change of the system scheme during a render, so the app's own override is set too.
+  const setLanguage = (language, theme) => page.evaluate((preferences) => globalThis.cueslipPreview.setPreferences(preferences), { language, theme })
   return captureVariants({ page, name: `booth-${name}`, setLanguage })
 }

@@ -9,11 +9,12 @@ import { navigationSlice } from './navigation.js'
 import { preferencesSlice } from './preferences.js'
 import { printerSlice } from './printer.js'
 import { queueSlice } from './queue.js'
+import { scansSlice } from './scans.js'
 import { upgradeSlice } from './upgrade.js'
 
 const sliceReducer = combineSlices(
   accountSlice, connectionSlice, crateSlice, editQueueSlice, liveDataApi, navigationSlice, preferencesSlice,
-  printerSlice, queueSlice, upgradeSlice
+  printerSlice, queueSlice, scansSlice, upgradeSlice
 )
 
 function reduceRootState (state, action) {

@@ -8,6 +8,7 @@ import { UpgradeSheet } from '#booth/components/plan/upgrade-sheet.jsx'
 import { useCrateSync } from '#booth/hooks/use-crate-sync.js'
 import { PaneWidthContext, useLayout } from '#booth/hooks/use-layout.js'
 import { useQueueSync } from '#booth/hooks/use-queue-sync.js'
+import { useScanQueue } from '#booth/hooks/use-scan-queue.js'
 import { CueScreen } from '#booth/screens/cue/cue-screen.jsx'
 import { createStylesHook } from '#booth/theme/theme.js'
 
@@ -18,6 +19,7 @@ import { RAIL_WIDTH, TabBar } from './tab-bar.jsx'
 function BoothSync () {
   useCrateSync()
   useQueueSync()
+  useScanQueue()
   return null
 }
 
