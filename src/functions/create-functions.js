@@ -39,7 +39,7 @@ export function createFunctions ({ context, guestPage, secrets = [] }) {
     ...mapValues(CALLABLES, (definition) => createCallable({ context, definition, secrets })),
     ...mapValues(TRIGGERS, (definition) => createTrigger({ context, definition, secrets })),
     runScheduledJobs: onSchedule(
-      { schedule: 'every 1 minutes', timeoutSeconds: SCHEDULER_TIMEOUT_SECONDS, secrets },
+      { schedule: 'every 1 minutes', timeoutSeconds: SCHEDULER_TIMEOUT_SECONDS, memory: '512MiB', secrets },
       () => runScheduledJobs(context)
     ),
     serveGuestPage: onRequest({ memory: '512MiB' }, createGuestServer({ context, guestPage }))

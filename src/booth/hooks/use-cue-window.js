@@ -17,7 +17,8 @@ export function useCueWindow () {
   const nowMs = useNowMs(CLOCK_INTERVAL_MS)
   const [requestedState, setRequestedState] = useState(null)
 
-  const serverState = getWindowState({ booth, nowMs })
+  // The stored state is exact until the next edge, so a render needs Hermes's slow Intl only while the scheduler lags.
+  const serverState = nowMs < booth.nextScheduleEdgeAt ? booth.windowState : getWindowState({ booth, nowMs })
   if (requestedState === serverState) setRequestedState(null)
   const isOpen = (requestedState ?? serverState) === 'open'
 
