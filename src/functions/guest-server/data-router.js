@@ -7,6 +7,7 @@ import * as logger from 'firebase-functions/logger'
 import { LRUCache } from 'lru-cache'
 
 import { fetchCoverImage } from '#functions/images/stored-images.js'
+import { getTrackByPosition } from '#shared/crate/track-by-position.js'
 import { getCatalogFacets } from '#shared/guest-page/catalog-facets.js'
 import { createCatalogRow } from '#shared/guest-page/catalog-rows.js'
 
@@ -78,7 +79,7 @@ export function createDataRouter ({ context, catalogReader }) {
 
   // A redirect lets the page call audio.play() inside the tap, which iOS requires, before the URL is known.
   router.get('/api/:qrSlug/records/:recordId/preview', recordMiddleware, async (request, response) => {
-    const track = response.locals.record.tracks.find(({ position }) => position === request.query.position)
+    const track = getTrackByPosition({ tracks: response.locals.record.tracks, position: request.query.position })
     const previewUrl = track?.previewUrl ?? (track?.deezerTrackId && await deezerPreviewUrls.fetch(track.deezerTrackId))
     if (!previewUrl) return response.sendStatus(404)
     response.set('Cache-Control', 'no-store').redirect(previewUrl)

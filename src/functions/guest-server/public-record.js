@@ -20,6 +20,7 @@ export function getRecordDetails ({ id, artist, title, year, genre, coverUrl, so
     sourceLinks: sourceLinks.filter(({ url }) => url.startsWith('https://')),
     tracks: tracks.map((track) => ({
       position: track.position,
+      previousPosition: track.previousPosition,
       title: track.title,
       durationSec: track.durationSec ?? null,
       hasPreview: Boolean(track.previewUrl ?? track.deezerTrackId)

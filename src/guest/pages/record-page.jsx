@@ -17,6 +17,7 @@ import { PATHS } from '#guest/routes.js'
 import { selectRecordById } from '#guest/store/catalog.js'
 import { cueDraftChanged, selectCueDraft } from '#guest/store/drafts.js'
 import textStyles from '#guest/styles/text.module.css'
+import { getTrackByPosition } from '#shared/crate/track-by-position.js'
 import { formatDetails } from '#shared/text/format.js'
 
 import styles from './record-page.module.css'
@@ -50,7 +51,8 @@ function SourceLinks ({ sourceLinks }) {
 function useSelectedTrack ({ recordId, tracks = [] }) {
   const matchedTrackTitle = useLocation().state?.matchedTrackTitle
   const trackPosition = useSelector((state) => selectCueDraft(state, recordId).trackPosition)
-  return tracks.find((track) => trackPosition === undefined ? track.title === matchedTrackTitle : track.position === trackPosition)
+  if (trackPosition === undefined) return tracks.find((track) => track.title === matchedTrackTitle)
+  return getTrackByPosition({ tracks, position: trackPosition })
 }
 
 function RecordView ({ recordId }) {
