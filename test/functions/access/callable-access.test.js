@@ -26,7 +26,7 @@ const ACCESS_TABLE = [
   [OWNERS, ['createSet', 'renameSet', 'addSetRecords', 'removeSetRecords', 'deleteSet', 'openSet']],
   [OWNERS, ['previewCsv', 'importCsv', 'fetchYoutubePlaylists', 'importPlaylist', 'importShelfRecords']],
   [OWNERS, ['cancelImport', 'resumeImport', 'deleteImport', 'fixImportItem']],
-  [OWNERS, ['uploadImage', 'removeImage']]
+  [OWNERS, ['uploadImage', 'removeImage', 'recognizeShelfPhoto']]
 ]
 
 const ACCESS_ROWS = ACCESS_TABLE.flatMap(([allowedCallers, functionNames]) => functionNames.map((functionName) => ({ functionName, allowedCallers })))
