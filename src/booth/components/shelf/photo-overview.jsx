@@ -1,0 +1,54 @@
+// The whole photo with an outline on each candidate. Those whose rows are on screen carry their numbers.
+
+import { Image } from 'expo-image'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import Svg, { Polygon } from 'react-native-svg'
+
+import { AppText } from '#booth/components/common/app-text.jsx'
+import { useLayout } from '#booth/hooks/use-layout.js'
+import { createStylesHook, useColors } from '#booth/theme/theme.js'
+import { getBoxCorners, getBoxPoint } from '#shared/images/text-box.js'
+
+const WINDOW_HEIGHT_SHARE = 0.27
+const MARKER_SIZE = 20
+// Spines are narrower than a marker, so neighbors put theirs at different heights.
+const MARKER_OFFSETS = [-1.5, -0.5, 0.5, 1.5]
+
+export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const { t } = useTranslation()
+  const scale = Math.min(useLayout().paneWidth / photo.width, useWindowDimensions().height * WINDOW_HEIGHT_SHARE / photo.height)
+  const size = { width: photo.width * scale, height: photo.height * scale }
+
+  function renderOutline ({ number, box }) {
+    const points = getBoxCorners(box).map(({ x, y }) => `${x * scale},${y * scale}`).join(' ')
+    const isVisible = visibleNumbers.includes(number)
+    return <Polygon key={number} points={points} fill={colors.accent} fillOpacity={isVisible ? 0.55 : 0} stroke={isVisible ? colors.accent : colors.paper} strokeOpacity={isVisible ? 1 : 0.45} />
+  }
+
+  function renderMarker ({ number, box }) {
+    const { x, y } = getBoxPoint(box, MARKER_OFFSETS[(number - 1) % MARKER_OFFSETS.length] * MARKER_SIZE / scale, 0)
+    return (
+      <View key={number} style={[styles.marker, { left: x * scale - MARKER_SIZE / 2, top: y * scale - MARKER_SIZE / 2 }]}>
+        <AppText variant='captionStrong' color='onSelection' allowFontScaling={false}>{number}</AppText>
+      </View>
+    )
+  }
+
+  return (
+    <View accessible role='img' aria-label={t('shelf.review.photoLabel', { count: candidates.length })} style={styles.backdrop}>
+      <View style={size}>
+        <Image source={photo.uri} cachePolicy='memory' style={StyleSheet.absoluteFill} />
+        <Svg {...size} style={StyleSheet.absoluteFill}>{candidates.map(renderOutline)}</Svg>
+        {candidates.filter(({ number }) => visibleNumbers.includes(number)).map(renderMarker)}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { alignItems: 'center', overflow: 'hidden', backgroundColor: colors.disc },
+  marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center', width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 1, borderColor: colors.onSelection, backgroundColor: colors.selection }
+}))

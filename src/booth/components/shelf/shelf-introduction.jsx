@@ -1,0 +1,40 @@
+// What the shelf screen shows until there is a photo.
+
+import { useTranslation } from 'react-i18next'
+
+import { Banner } from '#booth/components/common/banner.jsx'
+import { Button } from '#booth/components/common/button.jsx'
+import { EmptyState } from '#booth/components/common/empty-state.jsx'
+import { FramedSection } from '#booth/components/common/framed-section.jsx'
+import { ListRow } from '#booth/components/common/list-row.jsx'
+import { OfflineImportBanner } from '#booth/components/imports/offline-import-banner.jsx'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
+import { useServices } from '#booth/hooks/use-services.js'
+
+import { ShelfIllustration } from './shelf-illustration.jsx'
+
+const TIP_ICONS = { distance: 'arrow-expand-horizontal', light: 'lightbulb-on-outline', angle: 'crop-free' }
+
+export function ShelfIntroduction ({ isCameraRefused, onPick }) {
+  const { t } = useTranslation()
+  const { systemSettings } = useServices().adapters
+  const footer = (
+    <>
+      <Button variant='primary' size='large' icon='camera-outline' label={t('shelf.takePhoto')} onPress={() => onPick('camera')} />
+      <Button icon='image-outline' label={t('shelf.choosePhoto')} onPress={() => onPick('library')} />
+    </>
+  )
+  return (
+    <Screen title={t('shelf.title')} footer={footer}>
+      {isCameraRefused
+        ? <Banner icon='camera-off-outline' text={t('shelf.cameraRefused')} actionLabel={t('common.openSettings')} onAction={() => systemSettings.openSettings()} />
+        : <OfflineImportBanner />}
+      <ScreenScroll>
+        <EmptyState illustration={<ShelfIllustration />} title={t('shelf.introduction.title')} text={t('shelf.introduction.text')} />
+        <FramedSection title={t('shelf.tips.title')} hasRows>
+          {Object.entries(TIP_ICONS).map(([name, icon]) => <ListRow key={name} icon={icon} label={t(`shelf.tips.${name}.label`)} detail={t(`shelf.tips.${name}.detail`)} />)}
+        </FramedSection>
+      </ScreenScroll>
+    </Screen>
+  )
+}
