@@ -15,13 +15,14 @@ import { PATHS } from '#booth/routes.js'
 import { signOut } from '#booth/store/account-actions.js'
 import { selectUser } from '#booth/store/account.js'
 import { selectUnsentEditCount } from '#booth/store/edit-queue.js'
+import { selectUnsettledScanCount } from '#booth/store/scans.js'
 
 export function AccountSection () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const { email, role } = useSelector(selectUser)
-  const unsentEditCount = useSelector(selectUnsentEditCount)
+  const unsentEditCount = useSelector((state) => selectUnsentEditCount(state) + selectUnsettledScanCount(state))
   const [openSheetName, setOpenSheetName] = useState(null)
   const [handleSignOut] = useAsyncAction(() => dispatch(signOut()))
   const closeSheet = () => setOpenSheetName(null)
