@@ -2,25 +2,22 @@
 
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
 import { useSelector } from 'react-redux'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
+import { CueSlip } from '#booth/components/common/cue-slip.jsx'
 import { useNowMs } from '#booth/hooks/use-now-ms.js'
 import { getTicketSections } from '#booth/printer/ticket-sections.js'
 import { selectBooth } from '#booth/store/account.js'
-import { createStylesHook, useColors } from '#booth/theme/theme.js'
+import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 const SLIP_WIDTH = 264
-const TOOTH_HEIGHT = 6
-const TORN_EDGE_PATH = `M0 0${`l${TOOTH_HEIGHT} ${TOOTH_HEIGHT}l${TOOTH_HEIGHT} -${TOOTH_HEIGHT}`.repeat(SLIP_WIDTH / TOOTH_HEIGHT / 2)}z`
 const CLOCK_INTERVAL_MS = 60_000
 const SAMPLE_TRACK = { title: 'Kind of Blue', artist: 'Miles Davis', trackPosition: 'A3', trackTitle: 'Blue in Green' }
 
 export function SampleTicket () {
   const styles = useStyles()
-  const colors = useColors()
   const { t } = useTranslation()
   const booth = useSelector(selectBooth)
   const cue = { ...SAMPLE_TRACK, nickname: t('device.sample.nickname'), note: t('device.sample.note'), createdAt: useNowMs(CLOCK_INTERVAL_MS) }
@@ -29,14 +26,13 @@ export function SampleTicket () {
   return (
     <View accessible role='img' aria-label={t('device.printer.sampleTitle')} style={styles.sample}>
       <AppText variant='label' color='textMuted' isCentered style={styles.caption}>{t('device.printer.sampleTitle')}</AppText>
-      <View style={styles.slip}>
+      <CueSlip>
         {sections.map((lines, sectionIndex) => (
-          <View key={sectionIndex} style={[styles.section, sectionIndex > 0 && styles.ruledSection]}>
-            {lines.map((line, lineIndex) => <AppText key={lineIndex} variant={line.isLarge ? 'headline' : 'secondary'} color='onSlip'>{line.text}</AppText>)}
+          <View key={sectionIndex} style={sectionIndex > 0 && styles.ruledSection}>
+            {lines.map((line, lineIndex) => <AppText key={lineIndex} variant={line.isLarge ? 'headline' : 'secondary'}>{line.text}</AppText>)}
           </View>
         ))}
-      </View>
-      <Svg width={SLIP_WIDTH} height={TOOTH_HEIGHT}><Path d={TORN_EDGE_PATH} fill={colors.slip} /></Svg>
+      </CueSlip>
     </View>
   )
 }
@@ -44,7 +40,5 @@ export function SampleTicket () {
 const useStyles = createStylesHook((colors) => ({
   sample: { alignSelf: 'center', width: SLIP_WIDTH, marginVertical: SPACE.sm },
   caption: { marginBottom: SPACE.sm },
-  slip: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, backgroundColor: colors.slip },
-  section: { paddingVertical: 10 },
-  ruledSection: { borderTopWidth: 1, borderColor: colors.slipOutline }
+  ruledSection: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.slipOutline }
 }))

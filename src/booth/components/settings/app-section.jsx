@@ -9,6 +9,7 @@ import { AlertsSettingsRow } from '#booth/components/device/alerts-settings-row.
 import { preferencesChanged, selectPreferences } from '#booth/store/preferences.js'
 
 import { ChoiceRow } from './choice-row.jsx'
+import { DataSourcesRow } from './data-sources-row.jsx'
 
 const THEMES = ['system', 'light', 'dark']
 
@@ -33,6 +34,7 @@ export function AppSection ({ isOwner, onUpdate }) {
         onChange={(theme) => dispatch(preferencesChanged({ theme }))}
       />
       <AlertsSettingsRow />
+      <DataSourcesRow />
     </FramedSection>
   )
 }

@@ -6,6 +6,10 @@ export default {
     app: 'App',
     account: 'Account'
   },
+  dataSources: {
+    title: 'Data sources',
+    text: 'Covers, tracklists and previews come from Apple Music, Deezer and Discogs. Each record links to its sources.'
+  },
   boothTypes: {
     venue: 'Venue booth',
     dj: 'DJ booth'

@@ -6,6 +6,10 @@ export default {
     app: 'アプリ',
     account: 'アカウント'
   },
+  dataSources: {
+    title: 'データの提供元',
+    text: 'ジャケット、曲目、試聴はApple Music、Deezer、Discogsから取得しています。各レコードに提供元へのリンクがあります。'
+  },
   boothTypes: {
     venue: '店舗ブース',
     dj: 'DJブース'

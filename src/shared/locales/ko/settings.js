@@ -6,6 +6,10 @@ export default {
     app: '앱',
     account: '계정'
   },
+  dataSources: {
+    title: '데이터 출처',
+    text: '커버, 수록곡, 미리 듣기는 Apple Music, Deezer, Discogs에서 가져와요. 음반마다 출처 링크가 있어요.'
+  },
   boothTypes: {
     venue: '매장 부스',
     dj: 'DJ 부스'
