@@ -1,11 +1,12 @@
 // The stored form of a cue, and the part of it that every guest may read.
 
+import { getTrackByPosition } from '#shared/crate/track-by-position.js'
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
 /** Returns the track of record at trackPosition, or null when trackPosition is null. */
 export function getCuedTrack ({ record, trackPosition }) {
   if (trackPosition === null) return null
-  const track = record.tracks.find(({ position }) => position === trackPosition)
+  const track = getTrackByPosition({ tracks: record.tracks, position: trackPosition })
   if (track) return track
   throw createCodedError({ code: ERROR_CODES.TRACK_NOT_FOUND, message: `recordId=${record.id} has no trackPosition=${trackPosition}` })
 }
