@@ -1,32 +1,12 @@
 // Builds one tracklist: the sides of the vinyl pressing, with the previews of the digital releases.
 
-import { getTitleScore, isSameScript, MIN_SIMILARITY } from './match-score.js'
+import { matchTracks } from './match-tracks.js'
 import { removeEditionNotes } from './name-similarity.js'
 
 const SIDE_POSITION_PATTERN = /^[A-Z](?![A-Z])/i
-const MAX_DURATION_DIFFERENCE_SEC = 5
 
 function hasSidePositions (tracks) {
   return tracks.some((track) => SIDE_POSITION_PATTERN.test(track.position))
-}
-
-/** A title in another script cannot be compared, so the same index and duration identify that track. */
-function isTranslatedTrack ({ track, candidate }) {
-  if (!candidate?.durationSec || !track.durationSec || isSameScript(track.title, candidate.title)) return false
-  return Math.abs(track.durationSec - candidate.durationSec) <= MAX_DURATION_DIFFERENCE_SEC
-}
-
-/** Of two candidates with one title, such as a theme and its reprise, the one nearer to trackIndex wins. */
-function getSameTrack ({ track, trackIndex, candidates }) {
-  const sameIndexCandidate = candidates[trackIndex]
-  if (sameIndexCandidate && getTitleScore(track, sameIndexCandidate) === 1) return sameIndexCandidate
-
-  const [bestMatch] = candidates
-    .map((candidate, index) => ({ candidate, score: getTitleScore(track, candidate), offset: Math.abs(index - trackIndex) }))
-    .filter(({ score }) => score >= MIN_SIMILARITY)
-    .sort((first, second) => second.score - first.score || first.offset - second.offset)
-  if (bestMatch) return bestMatch.candidate
-  return isTranslatedTrack({ track, candidate: sameIndexCandidate }) ? sameIndexCandidate : null
 }
 
 /** A cue names its track by position, and Discogs positions are free text that can be empty or repeated. */
@@ -47,10 +27,10 @@ function ensureUniquePositions (tracks) {
 export function mergeTracks (providerTracklists) {
   const tracklists = providerTracklists.map((tracks) => tracks.map((track) => ({ ...track, title: removeEditionNotes(track.title) })))
   const baseTracks = tracklists.find(hasSidePositions) ?? tracklists.find((tracks) => tracks.length > 0) ?? []
-  const otherTracklists = tracklists.filter((tracks) => tracks !== baseTracks)
+  const matchLists = tracklists.filter((tracks) => tracks !== baseTracks).map((candidates) => matchTracks({ tracks: baseTracks, candidates }))
 
   return ensureUniquePositions(baseTracks).map((track, trackIndex) => {
-    const versions = [track, ...otherTracklists.map((candidates) => getSameTrack({ track, trackIndex, candidates }))]
+    const versions = [track, ...matchLists.map((matches) => matches[trackIndex])]
     const getFirstValue = (field) => versions.find((version) => version?.[field])?.[field] ?? null
     const previewUrl = getFirstValue('previewUrl')
     return {
@@ -60,5 +40,19 @@ export function mergeTracks (providerTracklists) {
       previewUrl,
       deezerTrackId: previewUrl ? null : getFirstValue('deezerTrackId')
     }
+  })
+}
+
+/**
+ * Merges foundTracks into a tracklist that guests may have open. Positions change only from numbers to sides, and each
+ * renumbered track keeps its number as `previousPosition`.
+ */
+export function mergeStoredTracks (storedTracks, foundTracks) {
+  const tracks = mergeTracks([storedTracks, foundTracks])
+  const storedMatches = matchTracks({ tracks, candidates: storedTracks })
+  return tracks.map((track, trackIndex) => {
+    const storedTrack = storedMatches[trackIndex]
+    const previousPosition = storedTrack?.previousPosition ?? storedTrack?.position
+    return previousPosition && previousPosition !== track.position ? { ...track, previousPosition } : track
   })
 }

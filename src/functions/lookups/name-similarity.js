@@ -43,21 +43,33 @@ function isTypo (firstWord, secondWord) {
   return distance(firstWord, secondWord) <= 1 || [...firstWord].sort().join('') === [...secondWord].sort().join('')
 }
 
-function hasOwnWord ({ words, otherWords }) {
-  const otherKey = otherWords.join('')
-  return words.some((word) => !OPTIONAL_WORDS.includes(word) && !otherKey.includes(word) && !otherWords.some((otherWord) => isTypo(word, otherWord)))
+function hasOwnWord (name, otherName) {
+  return name.words.some((word) => (
+    !OPTIONAL_WORDS.includes(word) && !otherName.key.includes(word) && !otherName.words.some((otherWord) => isTypo(word, otherWord))
+  ))
+}
+
+/** Returns the form of text that getNameSimilarity compares. */
+export function parseName (text) {
+  const words = getWords(text)
+  const key = words.join('')
+  return { words, key, digits: key.replace(/\D/g, '') }
+}
+
+/** Returns 0 for a similarity below minSimilarity, without the costly comparison of single words. */
+export function getNameSimilarity ({ firstName, secondName, minSimilarity = 0 }) {
+  if (firstName.key === secondName.key) return 1
+  const similarity = 1 - distance(firstName.key, secondName.key) / Math.max(firstName.key.length, secondName.key.length)
+  if (similarity < minSimilarity) return 0
+
+  // Edit distance alone would confuse "Led Zeppelin II" with "III", and "Cookin' with the Quintet" with "Workin'".
+  const hasOtherNumber = firstName.digits !== secondName.digits
+  const hasOtherWord = hasOwnWord(firstName, secondName) || hasOwnWord(secondName, firstName)
+  return hasOtherNumber || hasOtherWord ? 0 : similarity
 }
 
 function getTextSimilarity (firstText, secondText) {
-  const [firstWords, secondWords] = [firstText, secondText].map(getWords)
-  const [firstKey, secondKey] = [firstWords.join(''), secondWords.join('')]
-  if (firstKey === secondKey) return 1
-
-  // Edit distance alone would confuse "Led Zeppelin II" with "III", and "Cookin' with the Quintet" with "Workin'".
-  const hasOtherNumber = firstKey.replace(/\D/g, '') !== secondKey.replace(/\D/g, '')
-  const hasOtherWord = hasOwnWord({ words: firstWords, otherWords: secondWords }) || hasOwnWord({ words: secondWords, otherWords: firstWords })
-  if (hasOtherNumber || hasOtherWord) return 0
-  return 1 - distance(firstKey, secondKey) / Math.max(firstKey.length, secondKey.length)
+  return getNameSimilarity({ firstName: parseName(firstText), secondName: parseName(secondText) })
 }
 
 /** Returns whether two names have any word in common, which is far less than a match. */

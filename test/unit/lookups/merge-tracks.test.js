@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { mergeTracks } from '#functions/lookups/merge-tracks.js'
+import { mergeStoredTracks, mergeTracks } from '#functions/lookups/merge-tracks.js'
 
 /** Each row is [position, title, other fields]. */
 function createTracks (...rows) {
@@ -68,4 +68,43 @@ test('positions are always unique', () => {
 
     expect(new Set(tracks.map((track) => track.position)).size).toBe(positions.length)
   }), { seed: 1 })
+})
+
+test('a title with a typo is matched at another index', () => {
+  const digitalTracks = createTracks(['1', 'Dreams'], ['2', 'Gold Dust Woman', { previewUrl: 'gold' }])
+
+  expect(mergeTracks([digitalTracks, createTracks(['A1', 'Gold Dust Women'])])).toMatchObject([{ previewUrl: 'gold' }])
+})
+
+test('200 tracks in reverse order each get their own preview', () => {
+  const titles = Array.from({ length: 200 }, (_, index) => `Variation ${index + 1}`)
+  const digitalTracks = titles.map((title, index) => ({ position: String(index), title, previewUrl: title })).reverse()
+
+  const tracks = mergeTracks([digitalTracks, titles.map((title, index) => ({ position: `A${index}`, title }))])
+
+  expect(tracks.map((track) => track.previewUrl)).toEqual(titles)
+})
+
+test('a stored track that moves to a side keeps its number and its preview', () => {
+  const tracks = mergeStoredTracks(createTracks(['2', 'Dreams', { previewUrl: 'dreams' }]), createTracks(['B1', 'Dreams']))
+
+  expect(tracks).toMatchObject([{ position: 'B1', previousPosition: '2', previewUrl: 'dreams' }])
+})
+
+test('a stored track whose title is translated is identified by its preview', () => {
+  const tracks = mergeStoredTracks(createTracks(['2', 'Tokai', { previewUrl: 'tokai' }]), createTracks(['A3', '都会', { previewUrl: 'tokai' }]))
+
+  expect(tracks).toMatchObject([{ position: 'A3', previousPosition: '2' }])
+})
+
+test('previousPosition survives a second merge', () => {
+  const tracks = mergeStoredTracks(createTracks(['B1', 'Dreams', { previousPosition: '2' }]), createTracks(['B1', 'Dreams']))
+
+  expect(tracks).toMatchObject([{ previousPosition: '2' }])
+})
+
+test('another digital edition does not renumber stored tracks', () => {
+  const tracks = mergeStoredTracks(createTracks(['1', 'Dreams']), createTracks(['1', 'Intro'], ['2', 'Dreams']))
+
+  expect(tracks).toMatchObject([{ position: '1', title: 'Dreams' }])
 })
