@@ -8,6 +8,7 @@ import { getCoverUrl, getPreviewUrl } from './media-router.js'
 
 // Far below Apple's page sizes, so that ordinary albums and playlists exercise paging.
 const TRACK_PAGE_SIZE = 10
+const DEFAULT_SEARCH_PAGE_SIZE = 5
 
 const PLAYLISTS = new Map(Object.entries({
   'pl.late-night-jazz': {
@@ -94,10 +95,14 @@ export function createAppleRouter ({ baseUrl, publicKey }) {
     next()
   })
 
-  router.get('/search', ({ query: { term, types } }, response) => {
+  router.get('/search', ({ params, query }, response) => {
     const { serializeSong, serializeAlbumRow } = response.locals
-    const data = types === 'songs' ? searchSongs(term).map(serializeSong) : searchAlbums(term).map(serializeAlbumRow)
-    response.json({ results: data.length > 0 ? { [types]: { data } } : {} })
+    const { term, types, offset = 0, limit = DEFAULT_SEARCH_PAGE_SIZE } = query
+    const rows = types === 'songs' ? searchSongs(term).map(serializeSong) : searchAlbums(term).map(serializeAlbumRow)
+    const nextOffset = Number(offset) + Number(limit)
+    const data = rows.slice(Number(offset), nextOffset)
+    const next = nextOffset < rows.length ? `/v1/catalog/${params.storefront}/search?${new URLSearchParams({ term, types, offset: nextOffset })}` : undefined
+    response.json({ results: data.length > 0 ? { [types]: { data, next } } : {} })
   })
 
   router.get('/albums', ({ query }, response) => {

@@ -7,6 +7,7 @@ import { getCoverUrl, getPreviewUrl } from './media-router.js'
 
 // Far below Deezer's page size, so that ordinary albums exercise paging.
 const TRACK_PAGE_SIZE = 10
+const DEFAULT_SEARCH_PAGE_SIZE = 25
 const PREVIEW_LIFETIME_SEC = 15 * 60
 const NOT_FOUND_BODY = { error: { type: 'DataException', message: 'no data', code: 800 } }
 
@@ -46,9 +47,15 @@ export function createDeezerRouter ({ baseUrl }) {
 
   const router = express.Router()
 
-  router.get('/search{/:type}', ({ params, query }, response) => {
-    const data = params.type === 'album' ? searchAlbums(query.q).map(serializeAlbumRow) : searchSongs(query.q).map(serializeTrack)
-    response.json({ data, total: data.length })
+  router.get('/search{/:type}', ({ path, params, query }, response) => {
+    const rows = params.type === 'album' ? searchAlbums(query.q).map(serializeAlbumRow) : searchSongs(query.q).map(serializeTrack)
+    const startIndex = Number(query.index ?? 0)
+    const nextIndex = startIndex + Number(query.limit ?? DEFAULT_SEARCH_PAGE_SIZE)
+    response.json({
+      data: rows.slice(startIndex, nextIndex),
+      total: rows.length,
+      next: nextIndex < rows.length ? `${baseUrl}/deezer${path}?${new URLSearchParams({ ...query, index: nextIndex })}` : undefined
+    })
   })
 
   router.get('/album/:id', ({ params: { id } }, response) => {

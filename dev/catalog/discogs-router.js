@@ -8,6 +8,7 @@ import { createAlbumIndex } from './albums.js'
 import { getCoverUrl } from './media-router.js'
 
 const REISSUE_YEAR = 2021
+const SEARCH_PAGE_SIZE = 50
 
 const { getAlbum, getAlbumByBarcode, searchAlbums } = createAlbumIndex('discogs')
 
@@ -58,9 +59,12 @@ export function createDiscogsRouter ({ baseUrl, token }) {
 
   router.get('/database/search', ({ query }, response) => {
     const albums = query.barcode ? [getAlbumByBarcode(query.barcode)].filter(Boolean) : searchAlbums(query.q)
+    const page = Number(query.page ?? 1)
+    const pageCount = Math.max(1, Math.ceil(albums.length / SEARCH_PAGE_SIZE))
+    const next = page < pageCount ? `${baseUrl}/discogs/database/search?${new URLSearchParams({ ...query, page: page + 1 })}` : undefined
     response.json({
-      pagination: { page: 1, pages: 1, per_page: 50, items: albums.length, urls: {} },
-      results: albums.map((album) => serializeSearchRow({ baseUrl, album }))
+      pagination: { page, pages: pageCount, per_page: SEARCH_PAGE_SIZE, items: albums.length, urls: { next } },
+      results: albums.slice((page - 1) * SEARCH_PAGE_SIZE, page * SEARCH_PAGE_SIZE).map((album) => serializeSearchRow({ baseUrl, album }))
     })
   })
 

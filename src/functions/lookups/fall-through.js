@@ -29,6 +29,8 @@ export function createFallThrough () {
       }
     },
 
+    hasFailure: () => failedProviders.size > 0,
+
     /** Call before reporting "no match", which is only known once every provider has answered. */
     assertAllAnswered () {
       if (failedProviders.size === 0) return

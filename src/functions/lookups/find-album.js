@@ -1,5 +1,5 @@
-// Looks an album up. Each provider adds something (Apple Music previews, Deezer BPM, Discogs sides), so they are asked
-// in parallel, and the lookup order decides whose value a field takes.
+// Looks an album up. Each provider adds something (Apple Music previews, Deezer BPM, Discogs sides), and the lookup
+// order decides whose value a field takes.
 
 import { getRecordKey } from '#shared/crate/record-key.js'
 
@@ -35,11 +35,11 @@ function getFollowUpQuery ({ query, album }) {
 }
 
 /**
- * query has any of artist with title, year, barcode (13 digits) and the providers' ids. Returns record fields, or null
- * when no provider has a good match. Throws PROVIDER_UNAVAILABLE when there is no match and a provider failed.
+ * Asks all providers in parallel. query has any of artist with title, year, barcode (13 digits) and the providers' ids.
+ * Returns record fields, or null when no provider has a good match. Throws PROVIDER_UNAVAILABLE when there is no match
+ * and a provider failed. A caller passes fallThrough to learn whether a match lacks a provider's answer.
  */
-export async function findAlbum ({ context, booth, query }) {
-  const fallThrough = createFallThrough()
+export async function findAlbum ({ context, booth, query, fallThrough = createFallThrough() }) {
   const providers = getProviderOrder({ context, query })
   const albums = await findProviderAlbums({ context, booth, query, providers, fallThrough })
   if (albums.length === 0) {
@@ -55,4 +55,15 @@ export async function findAlbum ({ context, booth, query }) {
 
   albums.sort((first, second) => providers.indexOf(first.provider) - providers.indexOf(second.provider))
   return mergeAlbums({ albums, query })
+}
+
+/** Like findAlbum, but with the fewest requests: it stops at the first provider that has a match, and fetches no details. */
+export async function findFirstAlbum ({ context, booth, query, fallThrough = createFallThrough(), isDiscogsSkipped = false }) {
+  const providers = getProviderOrder({ context, query }).filter((provider) => provider !== 'discogs' || !isDiscogsSkipped)
+  for (const provider of providers) {
+    const album = await fallThrough.tryProvider(provider, () => findProviderAlbum({ context, provider, booth, query }))
+    if (album) return mergeAlbums({ albums: [album], query })
+  }
+  fallThrough.assertAllAnswered()
+  return null
 }

@@ -1,18 +1,21 @@
 import { albumQuerySchema, catalogSearchSchema } from '#shared/schemas/lookup.js'
 
-import { runEnrichmentWorker } from './enrichment-worker.js'
+import { runScheduledLookups } from './enrichment-worker.js'
+import { createFallThrough } from './fall-through.js'
 import { findAlbum } from './find-album.js'
 import { consumeLookup } from './lookup-rate-limit.js'
-import { searchAlbums } from './search-albums.js'
+import { fetchSearchPage } from './search-albums.js'
 
 async function searchCatalog ({ context, caller, input }) {
   await consumeLookup({ context, boothId: caller.boothId })
-  return { albums: await searchAlbums({ context, booth: caller.booth, ...input }) }
+  return fetchSearchPage({ context, booth: caller.booth, ...input })
 }
 
 async function lookUpAlbum ({ context, caller, input }) {
   await consumeLookup({ context, boothId: caller.boothId })
-  return { album: await findAlbum({ context, booth: caller.booth, query: input }) }
+  const fallThrough = createFallThrough()
+  const album = await findAlbum({ context, booth: caller.booth, query: input, fallThrough })
+  return { album, isComplete: !fallThrough.hasFailure() }
 }
 
 export const lookupFunctions = {
@@ -20,5 +23,5 @@ export const lookupFunctions = {
     searchCatalog: { access: 'owner', schema: catalogSearchSchema, handler: searchCatalog },
     lookUpAlbum: { access: 'owner', schema: albumQuerySchema, handler: lookUpAlbum }
   },
-  scheduledJobs: [runEnrichmentWorker]
+  scheduledJobs: [runScheduledLookups]
 }

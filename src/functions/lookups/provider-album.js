@@ -22,7 +22,7 @@ async function findByName ({ client, provider, booth, query }) {
     provider,
     booth,
     text: `${query.artist} ${query.title}`,
-    fetchResults: async (search) => getRankedMatches({ query, candidates: await client.searchAlbums(search) })
+    fetchResults: async (search) => getRankedMatches({ query, candidates: (await client.searchAlbums(search)).albums })
   })
   return match ? client.fetchAlbum(match.ids) : null
 }

@@ -18,13 +18,19 @@ export function getBarcodeStorefront (barcode) {
 }
 
 /**
- * Returns the first non-empty result of fetchResults({ text, storefront }). Apple Music gets a second try in the booth's
- * own storefront, which has releases that are not sold abroad; the other providers have no storefronts.
+ * Returns the storefronts to try in turn. Apple Music gets a second try in the booth's own storefront, which has
+ * releases that are not sold abroad; the other providers ignore the storefront.
  */
+export function getSearchStorefronts ({ provider, booth, text }) {
+  const textStorefront = getTextStorefront(text)
+  return provider === 'apple' ? [...new Set([textStorefront, STOREFRONTS_BY_LANGUAGE[booth.language]])] : [textStorefront]
+}
+
+/** Returns the first non-empty result of fetchResults({ text, storefront }). */
 export async function searchStorefronts ({ provider, booth, text, fetchResults }) {
-  const storefront = getTextStorefront(text)
-  const results = await fetchResults({ text, storefront })
-  const boothStorefront = STOREFRONTS_BY_LANGUAGE[booth.language]
-  if (results.length > 0 || provider !== 'apple' || boothStorefront === storefront) return results
-  return fetchResults({ text, storefront: boothStorefront })
+  for (const storefront of getSearchStorefronts({ provider, booth, text })) {
+    const results = await fetchResults({ text, storefront })
+    if (results.length > 0) return results
+  }
+  return []
 }

@@ -37,8 +37,8 @@ export function createAppleClient ({ getSettings, isBackground }) {
     return getAlbums({ albumPage: await fetchCatalogBody({ storefront, path, searchParams, schema: albumPageSchema }), storefront })
   }
 
-  async function fetchSearchPage ({ storefront, text, type }) {
-    const searchParams = { term: text, types: type, limit: SEARCH_PAGE_SIZE }
+  async function fetchSearchPage ({ storefront, text, type, pageIndex = 0 }) {
+    const searchParams = { term: text, types: type, limit: SEARCH_PAGE_SIZE, offset: pageIndex * SEARCH_PAGE_SIZE }
     const body = await fetchCatalogBody({ storefront, path: '/search', searchParams, schema: searchSchema })
     return body?.results[type]
   }
@@ -67,8 +67,9 @@ export function createAppleClient ({ getSettings, isBackground }) {
   }
 
   return {
-    async searchAlbums ({ storefront, text }) {
-      return getAlbums({ albumPage: await fetchSearchPage({ storefront, text, type: 'albums' }), storefront })
+    async searchAlbums ({ storefront, text, pageIndex }) {
+      const albumPage = await fetchSearchPage({ storefront, text, type: 'albums', pageIndex })
+      return { albums: getAlbums({ albumPage, storefront }), hasMore: Boolean(albumPage?.next) }
     },
 
     async searchSongs ({ storefront, text }) {

@@ -1,5 +1,5 @@
-// The catalog clients. Each has searchAlbums({ text, storefront }), fetchAlbumByBarcode({ barcode, storefront }) and
-// fetchAlbum(ids); only Apple Music reads storefront. All return albums of one shape:
+// The catalog clients. Each has searchAlbums({ text, storefront, pageIndex }), which returns `{ albums, hasMore }`,
+// fetchAlbumByBarcode({ barcode, storefront }) and fetchAlbum(ids); only Apple Music reads storefront. An album is
 // `{ provider, ids, artist, title, artistAliases?, titleAliases?, year, genre, coverUrl, url, isSingle?, tracks }`,
 // without tracks in a search result.
 

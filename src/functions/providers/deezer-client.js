@@ -4,6 +4,7 @@ import { assignTrackPositions, getBarcodeForms, isSameBarcode } from './body-fie
 import { albumPageSchema, albumSchema, songPageSchema, trackDetailsSchema, trackPageSchema } from './deezer-schemas.js'
 import { createProviderTransport } from './provider-transport.js'
 
+const SEARCH_PAGE_SIZE = 25
 const TRACK_PAGE_SIZE = 100
 const MAX_TRACK_PAGE_COUNT = 10
 
@@ -26,9 +27,8 @@ export function createDeezerClient ({ getSettings, isBackground }) {
     getHeaders: () => ({ 'accept-language': 'en' })
   })
 
-  async function fetchSearchRows ({ path, text, schema }) {
-    const page = await fetchBody({ path, searchParams: { q: text }, schema })
-    return page?.data ?? []
+  function fetchSearchPage ({ path, text, schema, pageIndex = 0 }) {
+    return fetchBody({ path, searchParams: { q: text, limit: SEARCH_PAGE_SIZE, index: pageIndex * SEARCH_PAGE_SIZE }, schema })
   }
 
   /** The tracks embedded in an album have no positions and can be incomplete. */
@@ -48,9 +48,15 @@ export function createDeezerClient ({ getSettings, isBackground }) {
   }
 
   return {
-    searchAlbums: ({ text }) => fetchSearchRows({ path: '/search/album', text, schema: albumPageSchema }),
+    async searchAlbums ({ text, pageIndex }) {
+      const page = await fetchSearchPage({ path: '/search/album', text, pageIndex, schema: albumPageSchema })
+      return { albums: page?.data ?? [], hasMore: Boolean(page?.next) }
+    },
 
-    searchSongs: ({ text }) => fetchSearchRows({ path: '/search', text, schema: songPageSchema }),
+    async searchSongs ({ text }) {
+      const page = await fetchSearchPage({ path: '/search', text, schema: songPageSchema })
+      return page?.data ?? []
+    },
 
     async fetchAlbum ({ deezerAlbumId }) {
       const album = await fetchBody({ path: `/album/${encodeURIComponent(deezerAlbumId)}`, schema: albumSchema })

@@ -12,9 +12,9 @@ export function createDiscogsClient ({ getSettings, isBackground }) {
     getHeaders: ({ token, contactUrl }) => ({ authorization: `Discogs token=${token}`, 'user-agent': `Cueslip/1.0 +${contactUrl}` })
   })
 
-  async function fetchSearchRows (searchParams) {
+  async function fetchSearchPage (searchParams) {
     const body = await fetchBody({ path: '/database/search', searchParams: { type: 'release', ...searchParams }, schema: searchSchema })
-    return body?.results ?? []
+    return { albums: body?.results ?? [], hasMore: Boolean(body?.pagination?.urls?.next) }
   }
 
   function fetchAlbum ({ discogsId }) {
@@ -24,12 +24,12 @@ export function createDiscogsClient ({ getSettings, isBackground }) {
   return {
     fetchAlbum,
 
-    searchAlbums: ({ text }) => fetchSearchRows({ q: text, format: 'Vinyl' }),
+    searchAlbums: ({ text, pageIndex = 0 }) => fetchSearchPage({ q: text, format: 'Vinyl', page: pageIndex + 1 }),
 
     /** The search also matches matrix text and label codes, so each row's barcodes are compared. */
     async fetchAlbumByBarcode ({ barcode }) {
       for (const barcodeForm of getBarcodeForms(barcode)) {
-        const rows = await fetchSearchRows({ barcode: barcodeForm })
+        const { albums: rows } = await fetchSearchPage({ barcode: barcodeForm })
         const pressings = rows.filter((row) => row.barcodes.some((text) => isSameBarcode(text, barcode)))
         const pressing = pressings.find((row) => row.isVinyl) ?? pressings[0]
         if (pressing) return fetchAlbum(pressing.ids)

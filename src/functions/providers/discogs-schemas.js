@@ -98,6 +98,9 @@ const searchRowSchema = z.object({
   }
 })
 
-export const searchSchema = z.object({ results: createRowsSchema(searchRowSchema) })
+export const searchSchema = z.object({
+  results: createRowsSchema(searchRowSchema),
+  pagination: z.object({ urls: z.object({ next: optionalTextSchema }).optional() }).optional()
+})
 
 export const masterSchema = z.object({ year: yearSchema })

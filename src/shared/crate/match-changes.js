@@ -19,8 +19,13 @@ export function isEmptyField (value) {
   return value === null || value?.length === 0
 }
 
+/** Returns a text that is equal for equal values of a record field. */
+export function serializeField (value) {
+  return JSON.stringify(value, TRACK_FIELDS)
+}
+
 function isFieldChanged ({ record, album, field }) {
-  return field in album && JSON.stringify(record[field], TRACK_FIELDS) !== JSON.stringify(album[field], TRACK_FIELDS)
+  return field in album && serializeField(record[field]) !== serializeField(album[field])
 }
 
 /** The owner's own name and cover photo, and a value that the match would only erase, stay unless they opt in. */

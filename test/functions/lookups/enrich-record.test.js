@@ -34,6 +34,12 @@ test('a pending record gets its cover, year and tracks', async () => {
   expect(record.tracks).toHaveLength(5)
 })
 
+test('a match that every provider answered needs no further lookup', async () => {
+  const { runLookup } = await createPendingRecord()
+
+  expect(await runLookup()).toMatchObject({ enrichmentStatus: 'matched', nextLookup: null })
+})
+
 test('what the owner typed is not overwritten', async () => {
   const typedFields = { artist: 'miles davis', year: 1997, genre: 'Modal', bpm: 70, aliases: ['KOB'], tracks: [{ position: 'A', title: 'Side one' }] }
   const { runLookup } = await createPendingRecord(typedFields)
@@ -75,12 +81,13 @@ test('a provider fault leaves the record pending for a retry', async () => {
   const { runLookup } = await createPendingRecord()
   catalog.setFault({ fault: 'unavailable' })
 
-  expect(await runLookup()).toMatchObject({ enrichmentStatus: 'pending', lookupRetry: { failureCount: 1 } })
+  expect(await runLookup()).toMatchObject({ enrichmentStatus: 'pending', nextLookup: { failureCount: 1 } })
 })
 
 test('the fifth failed lookup settles the record as unmatched', async () => {
-  const { runLookup } = await createPendingRecord({ lookupRetry: { failureCount: 4, dueAtMs: 0 } })
+  const { runLookup } = await createPendingRecord()
   catalog.setFault({ fault: 'unavailable' })
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) await runLookup()
 
   expect(await runLookup()).toMatchObject({ enrichmentStatus: 'unmatched' })
 })

@@ -1,10 +1,10 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 
 import { CATALOG_ALBUMS } from '#dev/catalog/albums.js'
 import { addLocalStaff } from '#dev/functions/local-staff.js'
 import { LOOKUP_RATE_LIMIT } from '#functions/lookups/lookup-rate-limit.js'
 import { getBoothPath } from '#shared/documents/paths.js'
-import { backend, context, fetchBoothDocument } from '#test/support/backend.js'
+import { backend, catalog, context, fetchBoothDocument } from '#test/support/backend.js'
 import { createTestBooth } from '#test/support/booths.js'
 
 const [{ barcode, artist, title }] = CATALOG_ALBUMS
@@ -30,9 +30,19 @@ test.each([['EAN-13', barcode], ['UPC-A', barcode.slice(1)]])('lookUpAlbum finds
   expect(await ownerClient.lookUpAlbum({ barcode: barcodeText })).toMatchObject({ album: { title, barcode } })
 })
 
+test.each([[null, true], ['throttled', false]])('with Discogs fault=%s, lookUpAlbum reports isComplete=%s', async (fault, isComplete) => {
+  const { ownerClient } = await createTestBooth()
+  catalog.setFault({ provider: 'discogs', fault })
+  onTestFinished(() => catalog.setFault({ fault: null }))
+
+  expect(await ownerClient.lookUpAlbum({ barcode })).toMatchObject({ album: { title }, isComplete })
+})
+
 test.each([
   ['searchCatalog', { text: ' ' }],
   ['searchCatalog', { text: 'a'.repeat(301) }],
+  ['searchCatalog', { text: title, cursors: [{ provider: 'youtube', pageIndex: 1 }] }],
+  ['searchCatalog', { text: title, cursors: [{ provider: 'apple', pageIndex: 20 }] }],
   ['lookUpAlbum', {}],
   ['lookUpAlbum', { barcode: '4006381333932' }],
   ['lookUpAlbum', { appleAlbumId: '1/tracks' }]

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 
-import { searchAlbums } from '#functions/lookups/search-albums.js'
+import { createAlbumIndex } from '#dev/catalog/albums.js'
+import { fetchSearchPage, searchAlbums } from '#functions/lookups/search-albums.js'
 import { createFixtureProviders } from '#test/support/fixture-providers.js'
 import { createAppleAlbum, createDeezerAlbum } from '#test/unit/providers/fixtures.js'
 
@@ -64,4 +65,39 @@ test('an empty search rejects with PROVIDER_UNAVAILABLE when a provider failed',
   const search = searchAlbums({ ...await createCatalogLookup({ apple: 'unavailable' }), text: 'zxq' })
 
   await expect(search).rejects.toMatchObject({ details: { code: 'PROVIDER_UNAVAILABLE' } })
+})
+
+test.each([[['apple', 'deezer'], false], [['discogs'], true]])('following nextCursors lists every result of %j', async (providers, isDiscogsOnly) => {
+  const search = { ...await createCatalogLookup(), text: 'a', isDiscogsOnly }
+  const pages = [await fetchSearchPage(search)]
+
+  while (pages.at(-1).nextCursors.length > 0) pages.push(await fetchSearchPage({ ...search, cursors: pages.at(-1).nextCursors }))
+
+  const expectedTitles = providers.flatMap((provider) => createAlbumIndex(provider).searchAlbums('a')).map((album) => album.title)
+  expect(pages.length).toBeGreaterThan(1)
+  expect(new Set(pages.flatMap((page) => page.albums).map((album) => album.title))).toEqual(new Set(expectedTitles))
+})
+
+test('the next page stays in the storefront that had the first', async () => {
+  const albums = { data: [createAppleAlbum()], next: '/v1/catalog/jp/search?offset=25' }
+  const providers = await createFixtureProviders({ '/v1/catalog/jp/search': { results: { albums } } })
+
+  const { nextCursors } = await fetchSearchPage({ context: { providers }, booth: { language: 'ja' }, text: 'miles' })
+
+  expect(nextCursors).toEqual([{ provider: 'apple', pageIndex: 1, storefront: 'jp' }])
+})
+
+test('the page of a provider that failed is asked for again', async () => {
+  const { nextCursors } = await fetchSearchPage({ ...await createCatalogLookup({ apple: 'unavailable' }), text: 'Rumours' })
+
+  expect(nextCursors).toEqual([{ provider: 'apple', pageIndex: 0 }])
+})
+
+test('the twentieth page is the last', async () => {
+  const providers = await createFixtureProviders({ '/search/album': { data: [createDeezerAlbum()], next: 'https://deezer.test/search/album?index=500' } })
+  const cursors = [{ provider: 'deezer', pageIndex: 19 }]
+
+  const page = await fetchSearchPage({ context: { providers }, booth: { language: 'en' }, text: 'miles', cursors })
+
+  expect(page).toMatchObject({ albums: { length: 1 }, nextCursors: [] })
 })

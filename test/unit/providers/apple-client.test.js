@@ -61,7 +61,7 @@ test('fetchAlbum rejects a next page that is not an API path', async () => {
 test('searchAlbums returns nothing when results has no albums key', async () => {
   const { apple } = await createFixtureProviders({ '/v1/catalog/us/search': { results: {} } })
 
-  expect(await apple.searchAlbums({ storefront: 'us', text: 'zxq' })).toEqual([])
+  expect(await apple.searchAlbums({ storefront: 'us', text: 'zxq' })).toEqual({ albums: [], hasMore: false })
 })
 
 test('fetchAlbumByBarcode ignores a related album with another UPC', async () => {

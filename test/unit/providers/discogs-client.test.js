@@ -58,7 +58,9 @@ test('searchAlbums splits a row into its artist, title and translations', async 
   const results = [createDiscogsRow({ title: 'はっぴいえんど* = Happy End (2) - 風街ろまん = Kazemachi Roman' })]
   const { discogs } = await createFixtureProviders({ '/database/search': { results } })
 
-  expect(await discogs.searchAlbums({ text: 'happy end' })).toMatchObject([
+  const { albums } = await discogs.searchAlbums({ text: 'happy end' })
+
+  expect(albums).toMatchObject([
     { artist: 'はっぴいえんど', artistAliases: ['Happy End'], title: '風街ろまん', titleAliases: ['Kazemachi Roman'] }
   ])
 })

@@ -21,7 +21,7 @@ import { SourceLinks } from './source-links.jsx'
 export function getLookupStatus ({ record, isOnline }) {
   if (record.enrichmentStatus === 'matched') return 'matched'
   if (record.enrichmentStatus !== 'pending') return 'unmatched'
-  if (record.lookupRetry) return 'retrying'
+  if (record.nextLookup?.failureCount > 0) return 'retrying'
   return isOnline ? 'searching' : 'offline'
 }
 
