@@ -6,6 +6,7 @@ import { createTestBooth } from '#test/support/booths.js'
 
 import { captureBoothScreen } from './capture.js'
 
+const LIST_RENDER_DELAY_MS = 300
 const UNKNOWN_BARCODE = '4006381333931'
 const LONG_NAMES = {
   artist: 'The Presidents of the Late Night Listening Society Big Band',
@@ -20,6 +21,20 @@ function getBarcode (title) {
 async function captureState ({ page, name, text }) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
   await captureBoothScreen({ page, name: `add-${name}` })
+}
+
+/** The list renders more rows as it scrolls, which moves its end. */
+async function captureListEnd ({ page, name, locator }) {
+  await expect(async () => {
+    await locator.scrollIntoViewIfNeeded()
+    await page.waitForTimeout(LIST_RENDER_DELAY_MS)
+    await expect(locator).toBeInViewport({ ratio: 1, timeout: LIST_RENDER_DELAY_MS })
+  }).toPass()
+  await captureBoothScreen({ page, name: `add-${name}` })
+}
+
+function repeatFirstPage (route) {
+  return route.continue({ postData: { data: { ...route.request().postDataJSON().data, cursors: null } } })
 }
 
 function callAdapter ({ page, adapterName = 'barcodeScanner', methodName, value }) {
@@ -98,6 +113,23 @@ test('catalog search', async ({ page }) => {
   await captureState({ page, name: 'search-offline', text: 'Search needs a connection' })
 })
 
+test('more catalog results', async ({ page }) => {
+  const { ownerClient } = await createTestBooth()
+  await openBooth({ page, account: ownerClient, path: '/add/search' })
+  const showMoreButton = page.getByRole('button', { name: 'Show more' })
+  await page.getByRole('searchbox').fill('a')
+  await captureListEnd({ page, name: 'search-more', locator: showMoreButton })
+
+  await failCallable({ page, functionName: 'searchCatalog' })
+  await showMoreButton.click()
+  await captureListEnd({ page, name: 'search-more-error', locator: page.getByRole('button', { name: 'Try again' }) })
+
+  await page.route('**/searchCatalog', repeatFirstPage, { times: 1 })
+  await page.getByRole('button', { name: 'Try again' }).click()
+  await expect(page.getByText('No new albums')).toBeVisible()
+  await captureListEnd({ page, name: 'search-more-repeated', locator: showMoreButton })
+})
+
 test('barcode', async ({ page }) => {
   const scanBarcode = (value) => callAdapter({ page, methodName: 'scanBarcode', value })
   const { ownerClient } = await createTestBooth({ records: [{ artist: 'Fleetwood Mac', title: 'Rumours', year: 1977 }] })
@@ -114,7 +146,7 @@ test('barcode', async ({ page }) => {
   await setHasNetwork({ page, value: false })
   await scanBarcode(getBarcode('Dummy'))
   await callAdapter({ page, methodName: 'failCamera' })
-  await captureState({ page, name: 'barcode-faults', text: 'Waiting for a connection' })
+  await captureState({ page, name: 'barcode-faults', text: 'Saved until you’re online' })
 })
 
 test('barcode without a camera', async ({ page }) => {

@@ -2,26 +2,45 @@
 
 import { createSelector } from '@reduxjs/toolkit'
 
+import { getDuplicateRecord } from '#shared/crate/duplicates.js'
+import { getRecordKey } from '#shared/crate/record-key.js'
 import { getErrorCode } from '#shared/error-codes.js'
 
 import { selectRecords } from './crate.js'
 import { liveDataApi } from './live-data.js'
 
-function defineCallableEndpoint (build, functionName) {
-  return build.query({
-    queryFn: (input, { extra }) => extra.backend.callFunction(functionName, input).then(
-      (data) => ({ data }),
-      (error) => ({ error: { details: { code: getErrorCode(error) } } })
-    )
-  })
+function fetchQueryResult ({ backend, functionName, input }) {
+  return backend.callFunction(functionName, input).then(
+    (data) => ({ data }),
+    (error) => ({ error: { details: { code: getErrorCode(error) } } })
+  )
 }
 
-export const { useSearchCatalogQuery, useLookUpAlbumQuery } = liveDataApi.injectEndpoints({
+export const { useSearchCatalogInfiniteQuery, useLookUpAlbumQuery } = liveDataApi.injectEndpoints({
   endpoints: (build) => ({
-    searchCatalog: defineCallableEndpoint(build, 'searchCatalog'),
-    lookUpAlbum: defineCallableEndpoint(build, 'lookUpAlbum')
+    searchCatalog: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: { cursors: null },
+        getNextPageParam: ({ nextCursors }) => nextCursors.length > 0 ? { cursors: nextCursors } : undefined
+      },
+      queryFn: ({ queryArg, pageParam }, { extra: { backend } }) => (
+        fetchQueryResult({ backend, functionName: 'searchCatalog', input: { ...queryArg, ...pageParam } })
+      )
+    }),
+    lookUpAlbum: build.query({
+      queryFn: (input, { extra: { backend } }) => fetchQueryResult({ backend, functionName: 'lookUpAlbum', input })
+    })
   })
 })
 
-/** Tells which catalog albums are in the crate already: its keys are those of getRecordKey. */
-export const selectRecordIdsByKey = createSelector(selectRecords, (records) => new Map(records.map((record) => [record.recordKey, record.id])))
+const selectRecordsByKey = createSelector(selectRecords, (records) => {
+  const recordsByKey = new Map()
+  for (const record of records) recordsByKey.set(record.recordKey, [...recordsByKey.get(record.recordKey) ?? [], record])
+  return recordsByKey
+})
+
+/** Returns the id of the record that a search result's fields duplicate, or undefined. */
+export function selectDuplicateRecordId (state, fields) {
+  const records = selectRecordsByKey(state).get(getRecordKey(fields))
+  return records && getDuplicateRecord({ records, fields })?.id
+}

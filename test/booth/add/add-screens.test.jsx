@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { PATHS } from '#booth/routes.js'
+import { lookUpScan } from '#booth/store/barcode-records.js'
 import { selectRecords } from '#booth/store/crate.js'
 import { createOwnerClient } from '#test/booth/support/clients.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
@@ -10,21 +11,34 @@ const EAN_13 = '0400000010014'
 const UPC_A = '400000010014'
 const UNKNOWN_BARCODE = '4006381333931'
 
+async function startApp ({ client, adapters }) {
+  const { store, openPath, unmount } = renderBooth({ client, adapters })
+  await screen.findByRole('tab', { name: 'Crate' })
+  return { client, adapters, store, openPath, unmount, getRecords: () => selectRecords(store.getState()) }
+}
+
 async function openScreen ({ path, recordFields, statusAfterRequest = 'granted' }) {
   const client = await createOwnerClient()
   if (recordFields) await client.backend.callFunction('addRecord', { operationId: 'add', recordId: 'first', fields: recordFields })
   const adapters = createTestAdapters(client)
   adapters.barcodeScanner.setPermission({ statusAfterRequest })
-  const { store, openPath } = renderBooth({ client, adapters })
-  await screen.findByRole('tab', { name: 'Crate' })
-  openPath(path)
-  return { adapters, getRecords: () => selectRecords(store.getState()) }
+  const app = await startApp({ client, adapters })
+  app.openPath(path)
+  return app
 }
 
 async function openScanner (options) {
   const app = await openScreen({ path: PATHS.barcode, ...options })
   await screen.findByRole('switch', { name: 'Flashlight' })
   return { ...app, scanBarcode: (text) => act(() => app.adapters.barcodeScanner.scanBarcode(text)) }
+}
+
+async function scanOffline (barcode) {
+  const app = await openScanner()
+  act(() => app.adapters.network.setHasNetwork(false))
+  app.scanBarcode(barcode)
+  await screen.findByText('Saved until you’re online')
+  return { ...app, restoreNetwork: () => act(() => app.adapters.network.setHasNetwork(true)) }
 }
 
 test('a sleeve that stays in view is added once, with one haptic', async () => {
@@ -56,14 +70,49 @@ test('scanning a record that was typed in says that it is already in the crate',
 })
 
 test('an offline scan is added when the connection returns', async () => {
-  const { adapters, scanBarcode } = await openScanner()
-  act(() => adapters.network.setHasNetwork(false))
-  scanBarcode(EAN_13)
-  await screen.findByText('Waiting for a connection')
+  const { restoreNetwork } = await scanOffline(EAN_13)
 
-  act(() => adapters.network.setHasNetwork(true))
+  restoreNetwork()
 
   expect(await screen.findByText('Added')).toBeOnTheScreen()
+})
+
+test('an offline scan is added after a restart, without opening the scanner', async () => {
+  const { client, adapters, unmount, restoreNetwork } = await scanOffline(EAN_13)
+  unmount()
+  restoreNetwork()
+
+  const { getRecords } = await startApp({ client, adapters })
+
+  await waitFor(() => expect(getRecords()).toMatchObject([{ title: 'Kind of Blue' }]))
+})
+
+test('an offline scan is still listed, with its result, after the scanner was closed', async () => {
+  const { openPath, restoreNetwork } = await scanOffline(UNKNOWN_BARCODE)
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }))
+  restoreNetwork()
+
+  openPath(PATHS.barcode)
+
+  expect(await screen.findByText('No match')).toBeOnTheScreen()
+})
+
+test('an offline scan can be removed', async () => {
+  await scanOffline(EAN_13)
+
+  await userEvent.press(screen.getByRole('button', { name: `Remove scan ${EAN_13}` }))
+
+  expect(screen.getByText('No scans yet')).toBeOnTheScreen()
+})
+
+test('a match that lacks a provider’s answer is added as pending, for the server to complete', async () => {
+  const { store, getRecords } = await scanOffline(EAN_13)
+  const album = { artist: 'Miles Davis', title: 'Kind of Blue', tracks: [{ position: '1', title: 'So What' }] }
+  const backend = { callFunction: async () => ({ album, isComplete: false }) }
+
+  await act(() => lookUpScan(EAN_13)(store.dispatch, store.getState, { backend }))
+
+  expect(getRecords()).toMatchObject([{ title: 'Kind of Blue', tracks: [], enrichmentStatus: 'pending' }])
 })
 
 test('a barcode with no match is kept on the record that is typed in for it', async () => {
@@ -105,6 +154,17 @@ test('pressing a search result adds its album', async () => {
 
   await screen.findByText('In crate')
   expect(getRecords()).toMatchObject([{ title: 'Diamond Life', source: 'search' }])
+})
+
+test('Show more appends the next page of results', async () => {
+  await openScreen({ path: PATHS.catalogSearch })
+  await userEvent.press(screen.getByText('Vinyl on Discogs'))
+  fireEvent.changeText(screen.getByLabelText('Artist or album'), 'a')
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show more' }))
+
+  // The list renders only its first rows without a layout.
+  await waitFor(() => expect(screen.getByTestId('catalog-results').props.data.length).toBeGreaterThan(50))
 })
 
 test('choosing a match fills in the record and keeps the typed title', async () => {

@@ -3,35 +3,23 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
+import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { ChipGroup } from '#booth/components/common/chip.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { SearchField } from '#booth/components/common/search-field.jsx'
 import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
-import { useDebouncedValue } from '#booth/hooks/use-debounced-value.js'
+import { useCatalogSearch } from '#booth/hooks/use-catalog-search.js'
 import { getErrorText } from '#booth/i18n/error-text.js'
-import { useSearchCatalogQuery } from '#booth/store/catalog.js'
-import { selectIsOnline } from '#booth/store/connection.js'
 import { TEXT_LIMITS } from '#shared/text/text-limits.js'
 import { normalizeUserText, truncateText } from '#shared/text/user-text.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
-const SEARCH_DELAY_MS = 400
-
 function getAlbumProvider (album) {
   if (album.appleAlbumId) return 'apple'
   return album.deezerAlbumId ? 'deezer' : 'discogs'
-}
-
-function useCatalogSearch ({ text, isDiscogsOnly }) {
-  const isOnline = useSelector(selectIsOnline)
-  const searchText = useDebouncedValue(text, SEARCH_DELAY_MS)
-  const query = useSearchCatalogQuery({ text: searchText, isDiscogsOnly }, { skip: !isOnline || !text || !searchText })
-  const isLoading = query.isFetching || text !== searchText
-  return { albums: query.currentData?.albums ?? [], error: query.error, refetch: query.refetch, isLoading, isOnline, hasText: Boolean(text) }
 }
 
 function SearchPlaceholder ({ search, fallbackAction }) {
@@ -44,6 +32,19 @@ function SearchPlaceholder ({ search, fallbackAction }) {
     <EmptyState icon='alert-circle-outline' title={t('add.search.failed')} text={getErrorText({ t, error: search.error })}>
       <Button variant='primary' label={t('common.retry')} onPress={() => search.refetch()} />
     </EmptyState>
+  )
+}
+
+/** The next page loads on a press, not on scroll, because every page spends provider quota. */
+function ResultsFooter ({ search: { error, isLoading, isLastPageRedundant, hasNextPage, fetchNextPage } }) {
+  const { t } = useTranslation()
+  const hasFailed = Boolean(error) && !isLoading
+  return (
+    <View style={styles.footer}>
+      {hasFailed && <ErrorBanner error={error} />}
+      {!hasFailed && isLastPageRedundant && <AppText variant='secondary' color='textMuted' isCentered aria-live='polite'>{t('add.search.noNewAlbums')}</AppText>}
+      {hasNextPage && <Button label={t(hasFailed ? 'common.retry' : 'add.search.showMore')} isPending={isLoading} onPress={() => fetchNextPage()} />}
+    </View>
   )
 }
 
@@ -73,10 +74,12 @@ export function CatalogSearch ({ initialText = '', fallbackAction, renderAlbum }
         <ChipGroup label={t('add.search.catalog')} isLabelHidden options={catalogOptions} value={isDiscogsOnly} onChange={setIsDiscogsOnly} />
       </View>
       <FlatList
+        testID='catalog-results'
         data={search.albums}
         renderItem={renderResult}
         keyExtractor={(album) => [album.appleAlbumId, album.deezerAlbumId, album.discogsId].join()}
         ListEmptyComponent={<SearchPlaceholder search={search} fallbackAction={fallbackAction} />}
+        ListFooterComponent={search.albums.length > 0 ? <ResultsFooter search={search} /> : null}
         contentContainerStyle={styles.results}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
@@ -88,5 +91,6 @@ export function CatalogSearch ({ initialText = '', fallbackAction, renderAlbum }
 const styles = StyleSheet.create({
   controls: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   results: { flexGrow: 1 },
+  footer: { gap: SPACE.md, padding: SPACE.lg },
   provider: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md }
 })

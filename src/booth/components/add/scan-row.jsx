@@ -9,6 +9,7 @@ import { generatePath, useNavigate } from 'react-router-native'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
+import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { Spinner } from '#booth/components/common/spinner.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
@@ -50,12 +51,13 @@ function RecordScanRow ({ scan, record, onRemove }) {
   )
 }
 
-function BarcodeScanRow ({ scan: { barcode, status }, onRetry }) {
+function BarcodeScanRow ({ scan: { barcode, status }, onRetry, onRemove }) {
   const styles = useStyles()
   const { t } = useTranslation()
   const navigate = useNavigate()
   const isOnline = useSelector(selectIsOnline)
   const shownStatus = status === 'queued' && !isOnline ? 'offline' : status
+  const isRemovable = shownStatus === 'offline' || shownStatus === 'failed'
 
   return (
     <View style={styles.row}>
@@ -67,7 +69,8 @@ function BarcodeScanRow ({ scan: { barcode, status }, onRetry }) {
         </View>
       </View>
       {status === 'unmatched' && <Button size='small' label={t('add.typeIn.title')} onPress={() => navigate(`${PATHS.typeIn}?barcode=${barcode}`)} />}
-      {status === 'failed' && <Button size='small' label={t('common.retry')} onPress={() => onRetry(barcode)} />}
+      {status === 'failed' && <IconButton icon='refresh' label={t('common.retry')} onPress={() => onRetry(barcode)} />}
+      {isRemovable && <IconButton icon='close' color='textMuted' label={t('add.scan.remove', { barcode })} onPress={() => onRemove(barcode)} />}
     </View>
   )
 }
@@ -77,7 +80,7 @@ export const ScanRow = memo(function ScanRow ({ scan, onRetry, onRemove }) {
   const record = useSelector((state) => scan.status === 'unmatched' ? selectRecordByBarcode(state, scan.barcode) : selectRecordById(state, scan.recordId))
   if (record) return <RecordScanRow scan={scan} record={record} onRemove={onRemove} />
   const isRecordDeleted = Boolean(scan.recordId)
-  return isRecordDeleted ? null : <BarcodeScanRow scan={scan} onRetry={onRetry} />
+  return isRecordDeleted ? null : <BarcodeScanRow scan={scan} onRetry={onRetry} onRemove={onRemove} />
 })
 
 const useStyles = createStylesHook((colors) => ({

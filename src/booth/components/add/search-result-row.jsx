@@ -11,22 +11,21 @@ import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { PATHS } from '#booth/routes.js'
-import { selectRecordIdsByKey } from '#booth/store/catalog.js'
+import { selectDuplicateRecordId } from '#booth/store/catalog.js'
 import { addRecord, deleteRecords } from '#booth/store/crate-edits.js'
-import { getRecordKey } from '#shared/crate/record-key.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 export function SearchResultRow ({ album }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
-  const recordKey = getRecordKey(album)
-  const recordId = useSelector((state) => selectRecordIdsByKey(state).get(recordKey))
+  // A result's year can be that of a reissue, so the lookup fills it in. Self-titled albums need it to be told apart.
+  const fields = { ...album, year: album.artist === album.title ? album.year : null, source: 'search', enrichmentStatus: 'pending' }
+  const recordId = useSelector((state) => selectDuplicateRecordId(state, fields))
 
   const [undoAdd] = useAsyncAction((addedId) => dispatch(deleteRecords({ recordIds: [addedId] })))
   const [addAlbum] = useAsyncAction(async () => {
-    // A result's year can be that of a reissue. Left empty, the lookup fills in the original year.
-    const addedId = await dispatch(addRecord({ fields: { ...album, year: null, source: 'search', enrichmentStatus: 'pending' } }))
+    const addedId = await dispatch(addRecord({ fields }))
     showToast({ text: t('add.search.added', { title: album.title }), action: { label: t('add.undo'), onPress: () => undoAdd(addedId) } })
   })
 

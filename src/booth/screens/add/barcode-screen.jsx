@@ -9,14 +9,12 @@ import { Viewfinder } from '#booth/components/add/viewfinder.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { useBarcodeScans } from '#booth/hooks/use-barcode-scans.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 export function BarcodeScreen () {
   const { t } = useTranslation()
   const { scans, addScan, removeScan, handleDetection } = useBarcodeScans()
   const addedCount = scans.filter((scan) => scan.status === 'added').length
-  useDiscardGuard(scans.some((scan) => scan.status === 'queued' || scan.status === 'failed'))
 
   const inputs = (
     <>

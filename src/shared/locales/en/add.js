@@ -40,6 +40,8 @@ export default {
     added: 'Added {{title}}.',
     inCrate: 'In crate',
     failed: 'Search failed',
+    showMore: 'Show more',
+    noNewAlbums: 'No new albums in those results.',
     start: {
       title: 'Find a record',
       text: 'Search by artist, album or both. The cover and tracks come with it.'
@@ -73,11 +75,12 @@ export default {
   },
   scan: {
     queued: 'Looking it up…',
-    offline: 'Waiting for a connection',
+    offline: 'Saved until you’re online',
     added: 'Added',
     duplicate: 'Already in your crate',
     unmatched: 'No match',
-    failed: 'Not added'
+    failed: 'Not added',
+    remove: 'Remove scan {{barcode}}'
   },
   match: {
     title: 'Choose a match',

@@ -39,6 +39,8 @@ export default {
     added: '「{{title}}」を追加しました。',
     inCrate: '追加済み',
     failed: '検索できませんでした',
+    showMore: 'もっと見る',
+    noNewAlbums: '追加の結果は、すべて上にあるアルバムでした。',
     start: {
       title: 'レコードを探す',
       text: 'アーティスト名やアルバム名で検索できます。ジャケットと収録曲も一緒に入ります。'
@@ -72,11 +74,12 @@ export default {
   },
   scan: {
     queued: '検索中…',
-    offline: '接続を待っています',
+    offline: '保存済み・接続後に追加します',
     added: '追加しました',
     duplicate: 'すでに棚にあります',
     unmatched: '該当なし',
-    failed: '追加できませんでした'
+    failed: '追加できませんでした',
+    remove: '読み取った{{barcode}}を削除'
   },
   match: {
     title: '候補を選ぶ',

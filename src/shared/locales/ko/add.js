@@ -39,6 +39,8 @@ export default {
     added: '‘{{title}}’ 음반을 추가했어요.',
     inCrate: '보유 중',
     failed: '검색하지 못했어요',
+    showMore: '더 보기',
+    noNewAlbums: '더 불러온 결과는 모두 위에 있는 앨범이에요.',
     start: {
       title: '음반을 찾아보세요',
       text: '아티스트나 앨범 이름으로 검색하면 커버와 수록곡까지 함께 가져와요.'
@@ -72,11 +74,12 @@ export default {
   },
   scan: {
     queued: '찾는 중…',
-    offline: '연결을 기다리는 중',
+    offline: '저장됨 · 연결되면 추가해요',
     added: '추가됨',
     duplicate: '이미 있는 음반',
     unmatched: '일치하는 음반 없음',
-    failed: '추가하지 못했어요'
+    failed: '추가하지 못했어요',
+    remove: '스캔한 바코드 {{barcode}} 삭제'
   },
   match: {
     title: '음반 정보 선택',
