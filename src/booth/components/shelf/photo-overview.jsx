@@ -12,8 +12,18 @@ import { getBoxCorners, getBoxPoint } from '#shared/images/text-box.js'
 
 const WINDOW_HEIGHT_SHARE = 0.27
 const MARKER_SIZE = 20
-// Spines are narrower than a marker, so neighbors put theirs at different heights.
-const MARKER_OFFSETS = [-1.5, -0.5, 0.5, 1.5]
+const MARKER_OFFSETS = [0, 1, -1, 2, -2, 3, -3].map((step) => step * (MARKER_SIZE + 2))
+
+/** Spines are narrower than a marker, so each marker slides along its spine until it is clear of the earlier ones. */
+function getMarkers ({ candidates, scale }) {
+  const markers = []
+  for (const { number, box } of candidates) {
+    const points = MARKER_OFFSETS.map((offset) => getBoxPoint({ x: box.x * scale, y: box.y * scale, angle: box.angle }, offset, 0))
+    const isClear = (point) => markers.every(({ x, y }) => Math.max(Math.abs(x - point.x), Math.abs(y - point.y)) >= MARKER_SIZE)
+    markers.push({ number, ...points.find(isClear) ?? points[0] })
+  }
+  return markers
+}
 
 export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
   const styles = useStyles()
@@ -21,6 +31,7 @@ export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
   const { t } = useTranslation()
   const scale = Math.min(useLayout().paneWidth / photo.width, useWindowDimensions().height * WINDOW_HEIGHT_SHARE / photo.height)
   const size = { width: photo.width * scale, height: photo.height * scale }
+  const markers = getMarkers({ candidates: candidates.filter(({ number }) => visibleNumbers.includes(number)), scale })
 
   function renderOutline ({ number, box }) {
     const points = getBoxCorners(box).map(({ x, y }) => `${x * scale},${y * scale}`).join(' ')
@@ -28,10 +39,9 @@ export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
     return <Polygon key={number} points={points} fill={colors.accent} fillOpacity={isVisible ? 0.55 : 0} stroke={isVisible ? colors.accent : colors.paper} strokeOpacity={isVisible ? 1 : 0.45} />
   }
 
-  function renderMarker ({ number, box }) {
-    const { x, y } = getBoxPoint(box, MARKER_OFFSETS[(number - 1) % MARKER_OFFSETS.length] * MARKER_SIZE / scale, 0)
+  function renderMarker ({ number, x, y }) {
     return (
-      <View key={number} style={[styles.marker, { left: x * scale - MARKER_SIZE / 2, top: y * scale - MARKER_SIZE / 2 }]}>
+      <View key={number} style={[styles.marker, { left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 }]}>
         <AppText variant='captionStrong' color='onSelection' allowFontScaling={false}>{number}</AppText>
       </View>
     )
@@ -42,7 +52,7 @@ export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
       <View style={size}>
         <Image source={photo.uri} cachePolicy='memory' style={StyleSheet.absoluteFill} />
         <Svg {...size} style={StyleSheet.absoluteFill}>{candidates.map(renderOutline)}</Svg>
-        {candidates.filter(({ number }) => visibleNumbers.includes(number)).map(renderMarker)}
+        {markers.map(renderMarker)}
       </View>
     </View>
   )

@@ -9,6 +9,8 @@ import { hasBoardBetween, hasSeamBetween } from './sleeve-edges.js'
 const SAME_AXIS_RATIO = 0.45
 const NEARBY_AXIS_RATIO = 1.8
 
+const SMALL_PRINT = { maxThicknessRatio: 0.9, maxLengthRatio: 0.4, minGapPhotoRatio: 0.1 }
+
 /** Returns the distance of line from the axis of otherLine, or Infinity when they are on different sleeves. */
 function getSleeveDistance ({ photo, line, otherLine }) {
   const [axis, box] = [getDownwardBox(otherLine.box), getDownwardBox(line.box)]
@@ -16,6 +18,14 @@ function getSleeveDistance ({ photo, line, otherLine }) {
   const isNearby = distance < NEARBY_AXIS_RATIO && isVerticalBox(line.box)
   const isAligned = distance < SAME_AXIS_RATIO || (isNearby && !hasSeamBetween({ photo, axis, box }))
   return isAligned && !hasBoardBetween({ photo, axis, box }) ? distance : Infinity
+}
+
+/** A short line in smaller type, far along the spine from the main one, names the label or the catalog number. */
+function isSmallPrint ({ photo, box, mainBox }) {
+  const gap = Math.abs(getBoxOffset(mainBox, box).along) - (mainBox.length + box.length) / 2
+  return isVerticalBox(box) && gap > SMALL_PRINT.minGapPhotoRatio * photo.height &&
+    box.thickness < SMALL_PRINT.maxThicknessRatio * mainBox.thickness &&
+    box.length < SMALL_PRINT.maxLengthRatio * mainBox.length
 }
 
 /** Orders lines along the sleeve, and lines that are side by side from the first row to the last. */
@@ -39,5 +49,8 @@ export function groupLines ({ photo, lines }) {
     if (minDistance === Infinity) groups.push([line])
     else groups[distances.indexOf(minDistance)].push(line)
   }
-  return groups.map((group) => ({ mainLine: group[0], lines: sortInReadingOrder(group) }))
+  return groups.map((group) => ({
+    mainLine: group[0],
+    lines: sortInReadingOrder(group.filter(({ box }) => !isSmallPrint({ photo, box, mainBox: group[0].box })))
+  }))
 }

@@ -12,13 +12,14 @@ const LONG_LINE_PHOTO_RATIO = 0.06
 const MIN_SQUEEZE_RATIO = 0.6
 const MAX_SQUEEZE_RATIO = 0.9
 
-const SURE_SCORE = 0.6
+const SURE_SCORE = 0.5
 const MIN_SCORE = 0.4
 const SURE_DIRECTION_MARGIN = 0.3
 
 // In a thinner box, the strokes of a Korean or Japanese character run together.
 const MIN_CJK_THICKNESS = 22
 const MIN_CJK_ASPECT_RATIO = 2
+const MIN_KANJI_SCORE = 0.25
 const HAN_PATTERN = /\p{Script=Han}/u
 
 function getBetterLine (first, second) {
@@ -33,12 +34,17 @@ async function readInLikelyDirection ({ photo, box, squeezeRatio }) {
   return getBetterLine(line, await readLatinLine({ photo, box: reverseBox(line.box), squeezeRatio }))
 }
 
+/** Returns the languages to try for a line as PP-OCRv4 read it. That model reads kanji, and sees a few in Hangul too. */
+function getCjkLanguages ({ box, text, score }) {
+  if (box.thickness < MIN_CJK_THICKNESS || getAspectRatio(box) < MIN_CJK_ASPECT_RATIO) return []
+  if (HAN_PATTERN.test(text)) return score >= MIN_KANJI_SCORE ? ['jpn'] : ['jpn', 'kor']
+  return score < MIN_SCORE ? ['kor', 'jpn'] : []
+}
+
 async function readLine ({ photo, box, squeezeRatio, cjkReader }) {
   const line = await readInLikelyDirection({ photo, box, squeezeRatio })
-  const hasHan = HAN_PATTERN.test(line.text)
-  const canBeCjk = (hasHan || line.score < MIN_SCORE) && box.thickness >= MIN_CJK_THICKNESS && getAspectRatio(box) >= MIN_CJK_ASPECT_RATIO
-  if (!canBeCjk) return line
-  return getBetterLine(line, await cjkReader.readLine({ photo, box: line.box, languages: hasHan ? ['jpn', 'kor'] : ['kor', 'jpn'] }))
+  const languages = getCjkLanguages(line)
+  return languages.length === 0 ? line : getBetterLine(line, await cjkReader.readLine({ photo, box: line.box, languages }))
 }
 
 /** Takes boxes longest first. Returns `{ box, text, score }` for each legible one, with box in its reading direction. */

@@ -21,7 +21,8 @@ function compareLeftToRight ({ box: first }, { box: second }) {
 
 async function readVerticalSpines (photo) {
   const lines = await readLines({ photo, boxes: await findLineBoxes(photo) })
-  return groupLines({ photo, lines }).map((group) => ({
+  const nameLines = lines.filter((line) => parseSpinePhrases([line.text]).length > 0)
+  return groupLines({ photo, lines: nameLines }).map((group) => ({
     phrases: parseSpinePhrases(group.lines.map((line) => line.text)),
     box: getEnclosingBox({ points: group.lines.flatMap((line) => getBoxCorners(line.box)), angle: group.mainLine.box.angle })
   })).filter(({ phrases }) => hasRecordName(phrases)).sort(compareLeftToRight)
