@@ -1,25 +1,32 @@
-// Starts the guest page. The first paint needs only this bundle and the data that the server inlined; the catalog,
-// the other pages and the Firebase SDK load after it.
+// Starts the guest page. The server has already rendered the first records; this bundle makes that page interactive,
+// and the other pages, the catalog and the Firebase SDK load after it.
 
 import './styles/base.css'
 
-import { flushSync } from 'react-dom'
-import { createRoot } from 'react-dom/client'
+import { createRoot, hydrateRoot } from 'react-dom/client'
 import { Provider } from 'react-redux'
 import { BrowserRouter } from 'react-router-dom'
 
-import { getGuestUrl } from '#shared/guest-url.js'
-
-import { loadModule } from './backend/load-module.js'
+import { loadDeferredModule, loadModule } from './backend/load-module.js'
 import { AppShell } from './components/layout/app-shell.jsx'
+import { getBasename } from './routes.js'
+import { persistStoredState, readStoredState } from './storage/stored-slices.js'
 import { connectionChanged } from './store/connection.js'
 import { createStore } from './store/create-store.js'
 import { loadLanguage } from './store/locale.js'
 import { selectChosenLanguage } from './store/preferences.js'
 import { subscribeToConnection } from './sync/page-lifecycle.js'
 
-// With v7_startTransition, the current page stays on screen while the next one's code loads.
-const ROUTER_FLAGS = { v7_startTransition: true, v7_relativeSplatPath: true }
+function renderApp ({ store, booth }) {
+  const container = document.getElementById('root')
+  const app = (
+    <Provider store={store} serverState={store.getState()}>
+      <BrowserRouter basename={getBasename(booth)}><AppShell /></BrowserRouter>
+    </Provider>
+  )
+  if (container.hasChildNodes()) hydrateRoot(container, app)
+  else createRoot(container).render(app)
+}
 
 /** loadFirebase(firebaseConfig) resolves to `{ auth, firestore, functions }`. */
 export async function createGuestApp ({ loadFirebase }) {
@@ -32,20 +39,16 @@ export async function createGuestApp ({ loadFirebase }) {
     return backendPromise
   }
 
-  const store = createStore({ pageData, services: { loadBackend } })
+  const { booth } = pageData
+  const store = createStore({ pageData, storedState: readStoredState({ boothId: booth.id }), services: { loadBackend } })
+  renderApp({ store, booth })
+  persistStoredState({ store, boothId: booth.id })
   subscribeToConnection((connection) => store.dispatch(connectionChanged(connection)))
+
   const chosenLanguage = selectChosenLanguage(store.getState())
-  if (chosenLanguage && chosenLanguage !== pageData.language) await store.dispatch(loadLanguage(chosenLanguage))
+  if (chosenLanguage && chosenLanguage !== pageData.language) store.dispatch(loadLanguage(chosenLanguage))
 
-  const root = createRoot(document.getElementById('root'))
-  flushSync(() => root.render(
-    <Provider store={store}>
-      <BrowserRouter basename={getGuestUrl({ guestBaseUrl: '', qrSlug: pageData.booth.qrSlug })} future={ROUTER_FLAGS}>
-        <AppShell />
-      </BrowserRouter>
-    </Provider>
-  ))
-
-  const { startSync } = await loadModule(() => import('./sync/start-sync.js'))
+  const { startSync } = await loadDeferredModule()
+  document.documentElement.classList.add('has-web-fonts')
   await startSync({ store, loadBackend })
 }

@@ -1,5 +1,7 @@
 // Every address of the guest page, below /b/{qrSlug}.
 
+import { getGuestUrl } from '#shared/guest-url.js'
+
 export const PATHS = Object.freeze({
   crate: '/',
   record: '/records/:recordId',
@@ -7,6 +9,10 @@ export const PATHS = Object.freeze({
   chat: '/chat',
   display: '/display'
 })
+
+export function getBasename ({ qrSlug }) {
+  return getGuestUrl({ guestBaseUrl: '', qrSlug })
+}
 
 export function getRecordPath ({ recordId }) {
   return PATHS.record.replace(':recordId', recordId)

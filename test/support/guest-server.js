@@ -1,4 +1,4 @@
-// A guest server for one test, with empty caches and without a built page.
+// A guest server for one test, with empty caches.
 
 import { once } from 'node:events'
 
@@ -9,11 +9,9 @@ import { createGuestServer } from '#functions/guest-server/create-guest-server.j
 
 import { context } from './backend.js'
 
-const GUEST_PAGE = { assetDirectory: 'assets/fonts', scriptFile: 'assets/main.js', preloadFiles: [], styleFile: 'assets/style.css', firebaseConfig: {} }
-
 /** Returns `{ fetchPath, fetchJson, fetchPageData }`, which each take a path and the options of fetch. */
-export async function startGuestServer () {
-  const server = createGuestServer({ context, guestPage: GUEST_PAGE }).listen(0, host)
+export async function startGuestServer ({ guestPage } = {}) {
+  const server = createGuestServer({ context, guestPage }).listen(0, host)
   await once(server, 'listening')
   onTestFinished(() => { server.close() })
 

@@ -2,6 +2,7 @@
 
 import { readFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
+import { pathToFileURL } from 'node:url'
 
 /** Returns chunk's file and the files of everything that it imports statically. */
 function getChunkFiles ({ manifest, chunk }) {
@@ -23,6 +24,11 @@ export function loadGuestPage ({ directory, firebaseConfig, extraSources = [] })
     preloadFiles,
     styleFile: chunks.find((chunk) => chunk.file.endsWith('.css')).file,
     firebaseConfig,
-    extraSources
+    extraSources,
+    // Imported on first use, since every function loads this module on a cold start.
+    async renderCratePage (pageData) {
+      const serverEntry = await import(pathToFileURL(join(directory, 'server', 'server-entry.mjs')))
+      return serverEntry.renderCratePage(pageData)
+    }
   }
 }

@@ -33,8 +33,8 @@ ${headHtml}
 </html>`
 }
 
-/** pageData is everything that the first paint needs, so that the app makes no request before it. */
-export function formatAppHtml ({ guestPage, pageData }) {
+/** pageData is everything that the app needs to start without a request. rootHtml is its server-rendered markup. */
+export function formatAppHtml ({ guestPage, pageData, rootHtml }) {
   const preloadLinks = guestPage.preloadFiles.map((file) => `<link rel="modulepreload" href="/${file}">`)
   return formatDocument({
     guestPage,
@@ -42,7 +42,7 @@ export function formatAppHtml ({ guestPage, pageData }) {
     title: `${pageData.booth.name} · Cueslip`,
     accentColor: pageData.booth.accentColor,
     headHtml: `<script type="module" src="/${guestPage.scriptFile}"></script>${preloadLinks.join('')}`,
-    bodyHtml: `<div id="root"></div><script id="page-data" type="application/json">${formatInlineJson(pageData)}</script>`
+    bodyHtml: `<div id="root">${rootHtml}</div><script id="page-data" type="application/json">${formatInlineJson(pageData)}</script>`
   })
 }
 

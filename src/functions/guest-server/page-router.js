@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger'
 import { getCatalogFacets } from '#shared/guest-page/catalog-facets.js'
 import { createCatalogRow } from '#shared/guest-page/catalog-rows.js'
 import { getPublicBooth } from '#shared/guest-page/public-booth.js'
+import { getGuestUrl } from '#shared/guest-url.js'
 import en from '#shared/locales/en/guest.js'
 import ja from '#shared/locales/ja/guest.js'
 import ko from '#shared/locales/ko/guest.js'
@@ -57,7 +58,9 @@ export function createPageRouter ({ context, guestPage, catalogReader }) {
       texts: TEXTS_BY_LANGUAGE[language],
       firebaseConfig: guestPage.firebaseConfig
     }
-    response.send(formatAppHtml({ guestPage, pageData }))
+    const isQrAddress = request.url === getGuestUrl({ guestBaseUrl: '', qrSlug: booth.qrSlug })
+    const rootHtml = isQrAddress ? await guestPage.renderCratePage(pageData) : ''
+    response.send(formatAppHtml({ guestPage, pageData, rootHtml }))
   })
 
   router.use((request, response) => sendMessagePage({ request, response, status: 404, messageName: 'boothNotFound' }))

@@ -1,9 +1,8 @@
 import { mdiAlbum } from '@mdi/js'
-import { Suspense, useCallback } from 'react'
+import { useCallback } from 'react'
 import { useSelector, useStore } from 'react-redux'
 import { Link, useNavigate } from 'react-router-dom'
 
-import { createLazyComponent } from '#guest/backend/load-module.js'
 import { Button } from '#guest/components/common/button.jsx'
 import { ClosedBanner } from '#guest/components/common/closed-banner.jsx'
 import { EmptyState } from '#guest/components/common/empty-state.jsx'
@@ -12,38 +11,36 @@ import { FilterChips } from '#guest/components/crate/filter-chips.jsx'
 import { RecordGrid } from '#guest/components/crate/record-grid.jsx'
 import { SearchBar } from '#guest/components/crate/search-bar.jsx'
 import { EMPTY_FILTERS, useCrateFilters } from '#guest/components/crate/use-crate-filters.js'
-import { useGridLayout } from '#guest/components/crate/use-grid-layout.js'
 import { useSavedScrollY } from '#guest/components/crate/use-saved-scroll-y.js'
 import { BoothHeader } from '#guest/components/layout/booth-header.jsx'
+import { createDeferredComponent } from '#guest/components/layout/deferred.jsx'
 import { Page } from '#guest/components/layout/page.jsx'
 import { TabBar } from '#guest/components/layout/tab-bar.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import { getRecordPath, PATHS } from '#guest/routes.js'
 import { selectRecordCount, selectRecords } from '#guest/store/catalog.js'
-import { selectTonightRecordIds } from '#guest/store/queue.js'
+import { selectRecordMarks } from '#guest/store/queue.js'
 import { filterByFacets } from '#shared/guest-page/catalog-facets.js'
 import { pickRandomRecord } from '#shared/guest-page/random-record.js'
 
 import styles from './crate-page.module.css'
 
-const SearchResults = createLazyComponent(() => import('#guest/components/crate/search-results.jsx'), 'SearchResults')
+const SERVER_RENDERED_RECORD_COUNT = 10
+
+const SearchResults = createDeferredComponent('SearchResults')
 
 // React skips an element that it has already rendered, so a keystroke renders neither of these.
 const HEADER = <BoothHeader />
 const DOCK = <TabBar hasNowPlayingStrip />
 
-/** The first screenful of the inlined records, which needs neither the search code nor the virtualizer. */
-function FirstRecords ({ layout }) {
-  const records = useSelector(selectRecords)
-  const rowCount = Math.ceil(window.innerHeight / layout.rowHeight)
-  return <RecordGrid records={records.slice(0, rowCount * layout.columnCount)} layout={layout} />
+function FirstRecords () {
+  return <RecordGrid records={useSelector(selectRecords).slice(0, SERVER_RENDERED_RECORD_COUNT)} />
 }
 
 export function CratePage () {
   const t = useTranslator()
   const store = useStore()
   const navigate = useNavigate()
-  const layout = useGridLayout()
   const isEmpty = useSelector(selectRecordCount) === 0
   const { filters, setFilters, search } = useCrateFilters()
   const savedScrollY = useSavedScrollY(search)
@@ -55,7 +52,8 @@ export function CratePage () {
 
   function openRandomRecord () {
     const records = filterByFacets({ records: selectRecords(store.getState()), ...filters })
-    const record = pickRandomRecord({ records, avoidedRecordIds: selectTonightRecordIds(store.getState()), randomFraction: Math.random() })
+    const avoidedRecordIds = new Set(selectRecordMarks(store.getState()).keys())
+    const record = pickRandomRecord({ records, avoidedRecordIds, randomFraction: Math.random() })
     if (record) navigate(getRecordPath({ recordId: record.id }), { state: { isFromCrate: true } })
   }
 
@@ -72,9 +70,11 @@ export function CratePage () {
           <SearchBar query={filters.query} onChangeQuery={(query) => changeFilters({ query })} onPickRandom={openRandomRecord} />
           <FilterChips genre={filters.genre} decade={filters.decade} onChange={changeFilters} />
           <div className={styles.results}>
-            <Suspense fallback={search ? <Skeleton shape='tile' itemCount={layout.columnCount} /> : <FirstRecords layout={layout} />}>
-              <SearchResults filters={filters} layout={layout} onClearFilters={() => changeFilters(EMPTY_FILTERS)} />
-            </Suspense>
+            <SearchResults
+              fallback={search ? <Skeleton shape='tile' itemCount={2} /> : <FirstRecords />}
+              filters={filters}
+              onClearFilters={() => changeFilters(EMPTY_FILTERS)}
+            />
           </div>
         </>
       )}

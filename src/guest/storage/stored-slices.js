@@ -1,22 +1,48 @@
 // Keeps store slices in localStorage, so that a reload or a second scan finds them. The page works without it.
 
-const KEY_PREFIX = 'cueslip:1:'
+import { storageFailed } from '#guest/store/connection.js'
+import { draftsSlice } from '#guest/store/drafts.js'
+import { preferencesSlice } from '#guest/store/preferences.js'
+import { receiptsSlice } from '#guest/store/receipts.js'
+import { subscribeToValue } from '#guest/store/subscribe-to-value.js'
 
-/** Returns slice's initial state with the stored fields over it. Blocked storage and corrupt JSON count as empty. */
-export function readStoredState ({ key, slice }) {
+const KEY_PREFIX = 'cueslip:1'
+
+function getStoredSlices (boothId) {
+  return [
+    { slice: preferencesSlice, key: `${KEY_PREFIX}:preferences` },
+    { slice: draftsSlice, key: `${KEY_PREFIX}:${boothId}:drafts` },
+    { slice: receiptsSlice, key: `${KEY_PREFIX}:${boothId}:receipts` }
+  ]
+}
+
+/** Blocked storage and corrupt JSON count as empty. */
+function readStoredFields (key) {
   try {
-    return { ...slice.getInitialState(), ...JSON.parse(localStorage.getItem(KEY_PREFIX + key)) }
+    return JSON.parse(localStorage.getItem(key))
   } catch {
-    return slice.getInitialState()
+    return null
   }
 }
 
-/** Returns false when storage is blocked or full. */
-export function writeStoredState ({ key, state }) {
-  try {
-    localStorage.setItem(KEY_PREFIX + key, JSON.stringify(state))
-    return true
-  } catch {
-    return false
+/** Returns the `storedState` argument of createStore. */
+export function readStoredState ({ boothId }) {
+  return Object.fromEntries(getStoredSlices(boothId).map(({ slice, key }) => [slice.name, { ...slice.getInitialState(), ...readStoredFields(key) }]))
+}
+
+/** Writes each stored slice now, which detects blocked storage, and again after each change. */
+export function persistStoredState ({ store, boothId }) {
+  for (const { slice, key } of getStoredSlices(boothId)) {
+    subscribeToValue({
+      store,
+      selectValue: slice.selectSlice,
+      onValue (state) {
+        try {
+          localStorage.setItem(key, JSON.stringify(state))
+        } catch {
+          store.dispatch(storageFailed())
+        }
+      }
+    })
   }
 }

@@ -1,10 +1,10 @@
-// The query string and scroll offset with which the guest left the crate page.
+// The query string and scroll offset with which the guest left the crate page. scrollY is null until they do.
 
 import { createSlice } from '@reduxjs/toolkit'
 
 export const crateViewSlice = createSlice({
   name: 'crateView',
-  initialState: { search: '', scrollY: 0 },
+  initialState: { search: '', scrollY: null },
   reducers: {
     crateViewSaved: (state, { payload }) => payload
   },

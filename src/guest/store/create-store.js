@@ -1,11 +1,9 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 
-import { readStoredState, writeStoredState } from '#guest/storage/stored-slices.js'
-
 import { alertsSlice } from './alerts.js'
 import { boothSlice } from './booth.js'
 import { catalogSlice, createCatalogState } from './catalog.js'
-import { connectionSlice, storageFailed } from './connection.js'
+import { connectionSlice } from './connection.js'
 import { crateViewSlice } from './crate-view.js'
 import { draftsSlice } from './drafts.js'
 import { guestSlice } from './guest.js'
@@ -13,7 +11,6 @@ import { localeSlice } from './locale.js'
 import { preferencesSlice } from './preferences.js'
 import { queueSlice } from './queue.js'
 import { receiptsSlice } from './receipts.js'
-import { subscribeToValue } from './subscribe-to-value.js'
 
 const reducer = combineSlices(
   alertsSlice, boothSlice, catalogSlice, connectionSlice, crateViewSlice, draftsSlice, guestSlice, localeSlice,
@@ -21,33 +18,11 @@ const reducer = combineSlices(
 )
 
 /** Thunks receive services, `{ loadBackend }`, as their extra argument. */
-export function createStore ({ pageData, services }) {
+export function createStore ({ pageData, storedState, services }) {
   const { booth, catalog, language, texts } = pageData
-  const storedSlices = [
-    { slice: preferencesSlice, key: 'preferences' },
-    { slice: draftsSlice, key: `${booth.id}:drafts` },
-    { slice: receiptsSlice, key: `${booth.id}:receipts` }
-  ]
-
-  const store = configureStore({
+  return configureStore({
     reducer,
-    preloadedState: {
-      ...Object.fromEntries(storedSlices.map(({ slice, key }) => [slice.name, readStoredState({ key, slice })])),
-      booth,
-      catalog: createCatalogState(catalog),
-      locale: { language, texts }
-    },
+    preloadedState: { ...storedState, booth, catalog: createCatalogState(catalog), locale: { language, texts } },
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } })
   })
-
-  for (const { slice, key } of storedSlices) {
-    subscribeToValue({
-      store,
-      selectValue: slice.selectSlice,
-      onValue (state) {
-        if (!writeStoredState({ key, state })) store.dispatch(storageFailed())
-      }
-    })
-  }
-  return store
 }

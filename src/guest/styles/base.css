@@ -21,15 +21,21 @@
 }
 
 :root {
-  /* Naming these spares a system font search for each new character, and gives kanji their Japanese forms. */
-  --font-cjk: 'Hiragino Sans', 'Apple SD Gothic Neo', 'Noto Sans CJK JP';
-  --font-body: 'Commit Mono', ui-monospace, var(--font-cjk), sans-serif;
-  --font-display: 'Departure Mono', ui-monospace, var(--font-cjk), sans-serif;
+  --font-body: ui-monospace, monospace;
+  --font-display: var(--font-body);
   --column-width: 560px;
   --safe-bottom: env(safe-area-inset-bottom, 0px);
   color-scheme: light dark;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
+}
+
+/* The app sets this class once its code has loaded, so that 118 KB of fonts never delay that. */
+:root.has-web-fonts {
+  /* Naming these spares a system font search for each new character, and gives kanji their Japanese forms. */
+  --font-cjk: 'Hiragino Sans', 'Apple SD Gothic Neo', 'Noto Sans CJK JP';
+  --font-body: 'Commit Mono', ui-monospace, monospace, var(--font-cjk);
+  --font-display: 'Departure Mono', ui-monospace, monospace, var(--font-cjk);
 }
 
 *, ::before, ::after { box-sizing: border-box; margin: 0; padding: 0; }

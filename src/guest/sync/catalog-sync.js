@@ -1,13 +1,13 @@
 // Loads the catalog and then its track titles, and loads both again when the open set changes or the page resumes.
 
 import { fetchCatalog, fetchTrackTitles } from '#guest/backend/catalog-api.js'
-import { loadModule } from '#guest/backend/load-module.js'
 import { retryRequest } from '#guest/backend/retry-request.js'
 import { boothDeleted, selectBooth } from '#guest/store/booth.js'
 import { catalogReceived } from '#guest/store/catalog.js'
 import { connectionChanged } from '#guest/store/connection.js'
 import { subscribeToValue } from '#guest/store/subscribe-to-value.js'
 import { parseCatalogRow } from '#shared/guest-page/catalog-rows.js'
+import { createSearchIndex } from '#shared/search/search-records.js'
 
 import { subscribeToResume } from './page-lifecycle.js'
 
@@ -15,7 +15,7 @@ const INDEX_BATCH_SIZE = 20
 const MAX_TASK_DURATION_MS = 12
 
 /** Parses and indexes rows in short tasks. In one task, a large crate would freeze a slow phone for a second. */
-async function createIndexedRecords ({ rows, trackTitles, createSearchIndex }) {
+async function createIndexedRecords ({ rows, trackTitles }) {
   const records = []
   while (records.length < rows.length) {
     await new Promise((resolve) => setTimeout(resolve))
@@ -34,7 +34,6 @@ async function createIndexedRecords ({ rows, trackTitles, createSearchIndex }) {
 /** Resolves when the first request for the records has succeeded or failed. */
 export function startCatalogSync ({ store }) {
   const { dispatch } = store
-  const searchModulePromise = loadModule(() => import('#shared/search/search-records.js'))
   let abortController = null
   let completeRevision = null
   let resolveFirstAttempt
@@ -46,8 +45,7 @@ export function startCatalogSync ({ store }) {
   }
 
   async function publishCatalog ({ rows, facets, trackTitles, signal }) {
-    const { createSearchIndex } = await searchModulePromise
-    const records = await createIndexedRecords({ rows, trackTitles, createSearchIndex })
+    const records = await createIndexedRecords({ rows, trackTitles })
     signal.throwIfAborted()
     dispatch(catalogReceived({ records, facets, hasTrackTitles: Boolean(trackTitles) }))
   }

@@ -4,7 +4,6 @@ import { matchPath } from 'react-router-dom'
 
 import { createChime } from '#guest/audio/chime.js'
 import { loadModule } from '#guest/backend/load-module.js'
-import { preloadPages } from '#guest/pages/page-routes.jsx'
 import { PATHS } from '#guest/routes.js'
 
 import { startCatalogSync } from './catalog-sync.js'
@@ -19,7 +18,6 @@ export async function startSync ({ store, loadBackend }) {
   const chime = createChime()
 
   if (!isCurrentPath(PATHS.display)) {
-    preloadPages()
     const recordsPromise = startCatalogSync({ store })
     // The crate page is useful without live data, so its records get the whole connection first.
     if (isCurrentPath(PATHS.crate)) await Promise.race([recordsPromise, new Promise((resolve) => setTimeout(resolve, MAX_CATALOG_WAIT_MS))])

@@ -1,10 +1,34 @@
 import { expect } from '@playwright/test'
 
 import { getCueButton, getRecordTiles, openGuestPage } from '#test/e2e/support/guest-page.js'
-import { test } from '#test/e2e/support/pages.js'
+import { getGuestPageUrl, test } from '#test/e2e/support/pages.js'
 import { context } from '#test/support/backend.js'
-import { createOpenBooth } from '#test/support/booths.js'
+import { createOpenBooth, insertRecords } from '#test/support/booths.js'
+import { uploadTestImage } from '#test/support/images.js'
 import { openNewSet } from '#test/support/open-set.js'
+
+test('text typed before the scripts load is searched after a hydration without errors', async ({ guestPage }) => {
+  const pageErrors = []
+  guestPage.on('pageerror', (error) => pageErrors.push(error))
+  const scriptRoutePromise = new Promise((resolve) => guestPage.route('**/assets/main-*.js', resolve))
+  await guestPage.goto(getGuestPageUrl(await createOpenBooth({ recordCount: 9 })), { waitUntil: 'commit' })
+  await guestPage.getByRole('searchbox').fill('album 7')
+
+  await (await scriptRoutePromise).continue()
+
+  await expect(getRecordTiles(guestPage)).toHaveText([/Album 7/])
+  expect(pageErrors).toEqual([])
+})
+
+test('a tile shows an uploaded cover', async ({ guestPage }) => {
+  const booth = await createOpenBooth()
+  const { url: coverUrl } = await uploadTestImage(booth)
+  await insertRecords({ boothId: booth.boothId, records: [{ artist: 'Sade', title: 'Promise', coverUrl }] })
+
+  await openGuestPage({ guestPage, booth })
+
+  await expect(getRecordTiles(guestPage).locator('img')).toHaveJSProperty('naturalWidth', 64)
+})
 
 test('Back restores the search and the scroll offset', async ({ guestPage }) => {
   await openGuestPage({ guestPage, booth: await createOpenBooth({ recordCount: 60 }) })

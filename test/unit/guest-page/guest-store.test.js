@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest'
 
+import { persistStoredState, readStoredState } from '#guest/storage/stored-slices.js'
 import { createStore } from '#guest/store/create-store.js'
 import { selectExpectedRefusalCode, selectRemainingCueCount } from '#guest/store/cue-eligibility.js'
 import { cueDraftChanged, messageDraftChanged, selectCueDraft, selectMessageDraft } from '#guest/store/drafts.js'
@@ -14,7 +15,13 @@ const recordId = 'record'
 afterEach(() => { vi.unstubAllGlobals() })
 
 function createGuestStore (callFunction = vi.fn()) {
-  return createStore({ pageData: { booth: BOOTH, catalog: { rows: [] }, language: 'en' }, services: { loadBackend: async () => ({ callFunction }) } })
+  const store = createStore({
+    pageData: { booth: BOOTH, catalog: { rows: [] }, language: 'en' },
+    storedState: readStoredState({ boothId: BOOTH.id }),
+    services: { loadBackend: async () => ({ callFunction }) }
+  })
+  persistStoredState({ store, boothId: BOOTH.id })
+  return store
 }
 
 function createFailingCall () {

@@ -8,14 +8,14 @@ import styles from './cover.module.css'
  * The art of a record or a cue, as wide as its container unless size is given. It is the generated sleeve
  * when there is no cover or the cover fails, and that sleeve's background color while the cover loads.
  */
-export function Cover ({ record, size }) {
+export function Cover ({ record, size, canLoadImage = true }) {
   const [failedUrl, setFailedUrl] = useState(null)
   const { coverUrl } = record
   const hasImage = Boolean(coverUrl) && coverUrl !== failedUrl
   const sleeve = getSleeve(record)
   return (
     <div className={styles.cover} style={{ width: size, backgroundColor: sleeve.backgroundColor }}>
-      {hasImage && <img key={coverUrl} alt='' loading='lazy' decoding='async' src={coverUrl} onError={() => setFailedUrl(coverUrl)} />}
+      {hasImage && canLoadImage && <img key={coverUrl} alt='' loading='lazy' decoding='async' src={coverUrl} onError={() => setFailedUrl(coverUrl)} />}
       {!hasImage && (
         <svg aria-hidden viewBox={`0 0 ${SLEEVE_SIZE} ${SLEEVE_SIZE}`}>
           {sleeve.shapes.map(({ path, color }, shapeIndex) => <path key={shapeIndex} d={path} fill={color} />)}

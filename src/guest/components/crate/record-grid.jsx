@@ -1,53 +1,59 @@
-import { memo, useMemo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { useSelector } from 'react-redux'
-import { Link } from 'react-router-dom'
+import { useHref, useNavigate } from 'react-router-dom'
 
 import { Cover } from '#guest/components/common/cover.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
-import { getRecordPath } from '#guest/routes.js'
-import { selectHasRecordPlayed, selectIsRecordPlaying, selectRecordQueuePosition } from '#guest/store/queue.js'
+import { getRecordPath, PATHS } from '#guest/routes.js'
+import { selectRecordMarks } from '#guest/store/queue.js'
 import textStyles from '#guest/styles/text.module.css'
 
 import styles from './record-grid.module.css'
 
-function RecordMark ({ recordId }) {
-  const t = useTranslator()
-  const isPlaying = useSelector((state) => selectIsRecordPlaying(state, recordId))
-  const position = useSelector((state) => selectRecordQueuePosition(state, recordId))
-  const hasPlayed = useSelector((state) => selectHasRecordPlayed(state, recordId))
-  if (isPlaying) return <span className={styles.mark} data-status='playing'>{t('nowPlaying.title')}</span>
-  if (position > 0) return <span className={styles.mark}>{t('crate.waitingMark', { position })}</span>
-  return hasPlayed && <span className={styles.mark} data-status='played'>{t('crate.playedMark')}</span>
-}
-
-const RecordTile = memo(function RecordTile ({ record, getMatchedTrackTitle }) {
-  const matchedTrackTitle = useMemo(() => getMatchedTrackTitle?.(record), [getMatchedTrackTitle, record])
+const TileContent = memo(function TileContent ({ record, markStatus, markText, matchedTrackTitle }) {
+  // False on the server and in the first render, so that requesting a cover delays neither the scripts nor a keystroke.
+  const canLoadImage = useDeferredValue(true, false)
   return (
-    <li>
-      <Link to={getRecordPath({ recordId: record.id })} state={{ isFromCrate: true, matchedTrackTitle }} className={styles.tile}>
-        <Cover record={record} />
-        <strong className={textStyles.oneLine}>{record.title}</strong>
-        <span className={`${textStyles.oneLine} ${textStyles.muted}`}>{record.artist}</span>
+    <>
+      <Cover record={record} canLoadImage={canLoadImage} />
+      <strong className={textStyles.oneLine}>{record.title}</strong>
+      <span className={`${textStyles.oneLine} ${textStyles.muted}`}>{record.artist}</span>
+      {(markText || matchedTrackTitle) && (
         <span className={styles.overlay}>
-          <RecordMark recordId={record.id} />
-          {matchedTrackTitle && <span className={styles.matchedTrack}>♪ {matchedTrackTitle}</span>}
+          {markText && <span className={styles.mark} data-status={markStatus}>{markText}</span>}
+          {matchedTrackTitle && <span className={styles.matchedTrack}>{`♪ ${matchedTrackTitle}`}</span>}
         </span>
-      </Link>
-    </li>
+      )}
+    </>
   )
 })
 
-/**
- * Renders records from the row at firstRowIndex down. layout comes from useGridLayout. A tile's key is its cell, so
- * that new search results update the existing elements instead of replacing them.
- */
-export function RecordGrid ({ records, layout, firstRowIndex = 0, getMatchedTrackTitle }) {
+/** Each keystroke replaces the tiles, so they are plain anchors, which mount faster than router Links. */
+export function RecordGrid ({ records, style, getMatchedTrackTitle }) {
   const t = useTranslator()
-  const { columnCount, rowHeight } = layout
-  const style = { gridTemplateColumns: `repeat(${columnCount}, minmax(0, 1fr))`, gridAutoRows: rowHeight, paddingTop: firstRowIndex * rowHeight }
-  return (
-    <ul aria-label={t('crate.records')} className={styles.grid} style={style}>
-      {records.map((record, index) => <RecordTile key={firstRowIndex * columnCount + index} record={record} getMatchedTrackTitle={getMatchedTrackTitle} />)}
-    </ul>
-  )
+  const navigate = useNavigate()
+  const crateHref = useHref(PATHS.crate)
+  const marks = useSelector(selectRecordMarks)
+
+  function renderTile (record) {
+    const path = getRecordPath({ recordId: record.id })
+    const mark = marks.get(record.id)
+    const matchedTrackTitle = getMatchedTrackTitle?.(record)
+
+    function handleClick (event) {
+      if (event.metaKey || event.ctrlKey || event.shiftKey) return
+      event.preventDefault()
+      navigate(path, { state: { isFromCrate: true, matchedTrackTitle } })
+    }
+
+    return (
+      <li key={record.id}>
+        <a href={crateHref + path} className={styles.tile} onClick={handleClick}>
+          <TileContent record={record} markStatus={mark?.status} markText={mark && t(`crate.${mark.status}Mark`, mark)} matchedTrackTitle={matchedTrackTitle} />
+        </a>
+      </li>
+    )
+  }
+
+  return <ul aria-label={t('crate.records')} className={styles.grid} style={style}>{records.map(renderTile)}</ul>
 }

@@ -1,5 +1,6 @@
-.grid { display: grid; column-gap: var(--space-lg); overflow-anchor: none; }
-.grid > li { contain: layout size style; }
+/* use-grid-layout.js computes the same columns and row height for the virtualizer. */
+.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(160px, 40%), 1fr)); column-gap: var(--space-lg); overflow-anchor: none; }
+.grid > li { box-sizing: content-box; aspect-ratio: 1; padding-bottom: 3.75rem; contain: layout size style; }
 
 .tile {
   position: relative;

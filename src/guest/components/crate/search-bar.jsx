@@ -1,5 +1,5 @@
 import { mdiClose, mdiDice5Outline, mdiMagnify } from '@mdi/js'
-import { useRef } from 'react'
+import { useEffectEvent, useLayoutEffect, useRef } from 'react'
 import { useSelector } from 'react-redux'
 
 import { IconButton } from '#guest/components/common/button.jsx'
@@ -13,6 +13,10 @@ export function SearchBar ({ query, onChangeQuery, onPickRandom }) {
   const t = useTranslator()
   const recordCount = useSelector(selectRecordCount)
   const inputRef = useRef(null)
+
+  // The server-rendered field takes text before React hydrates it.
+  const adoptTypedText = useEffectEvent(() => inputRef.current.value !== query && onChangeQuery(inputRef.current.value))
+  useLayoutEffect(() => { adoptTypedText() }, [])
 
   // Results are live, so the keyboard's Search key only closes the keyboard that covers them.
   function handleSubmit (event) {
@@ -32,6 +36,7 @@ export function SearchBar ({ query, onChangeQuery, onPickRandom }) {
         <input
           ref={inputRef}
           type='search'
+          name='query'
           aria-label={t('crate.searchLabel')}
           placeholder={recordCount ? t('crate.searchCount', { count: recordCount }) : t('crate.search')}
           autoCapitalize='off'

@@ -2,7 +2,7 @@
 
 import { mdiMagnify } from '@mdi/js'
 import { createSelector } from '@reduxjs/toolkit'
-import { useCallback, useMemo } from 'react'
+import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { Button } from '#guest/components/common/button.jsx'
@@ -18,7 +18,7 @@ import { VirtualRecordGrid } from './virtual-record-grid.jsx'
 
 const selectSearchIndex = createSelector([selectRecords], (records) => createSearchIndex({ records }))
 
-export function SearchResults ({ filters: { query, genre, decade }, layout, onClearFilters }) {
+export function SearchResults ({ filters: { query, genre, decade }, onClearFilters }) {
   const t = useTranslator()
   const searchIndex = useSelector(selectSearchIndex)
   const isComplete = useSelector(query ? selectHasTrackTitles : selectHasAllRecords)
@@ -26,14 +26,14 @@ export function SearchResults ({ filters: { query, genre, decade }, layout, onCl
     () => filterByFacets({ records: searchRecords({ searchIndex, query }), genre, decade }),
     [searchIndex, query, genre, decade]
   )
-  const getMatchedTrackTitle = useCallback((record) => getMatchedTrack({ record, query })?.title, [query])
+  const getMatchedTrackTitle = (record) => getMatchedTrack({ record, query })?.title
   const isFiltered = Boolean(query || genre || decade)
 
   return (
     <>
       <p role='status' className='visually-hidden'>{isFiltered && isComplete && t('crate.resultCount', { count: records.length })}</p>
-      <VirtualRecordGrid records={records} layout={layout} getMatchedTrackTitle={getMatchedTrackTitle} />
-      {!isComplete && <Skeleton shape='tile' itemCount={layout.columnCount} />}
+      <VirtualRecordGrid records={records} getMatchedTrackTitle={getMatchedTrackTitle} />
+      {!isComplete && <Skeleton shape='tile' itemCount={2} />}
       {isComplete && records.length === 0 && (
         <EmptyState icon={mdiMagnify} title={t('crate.noResultsTitle')} text={t('crate.noResultsText')}>
           <Button onClick={onClearFilters}>{t('crate.showAll')}</Button>

@@ -2,12 +2,13 @@ import { useWindowVirtualizer } from '@tanstack/react-virtual'
 import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react'
 
 import { RecordGrid } from './record-grid.jsx'
+import { useGridLayout } from './use-grid-layout.js'
 
 const OVERSCAN_ROW_COUNT = 1
 
 /** Renders only the rows of records that are in the window. Other props are RecordGrid's. */
-export function VirtualRecordGrid ({ records, layout, ...gridProps }) {
-  const { columnCount, rowHeight } = layout
+export function VirtualRecordGrid ({ records, ...gridProps }) {
+  const { columnCount, rowHeight } = useGridLayout()
   const containerRef = useRef(null)
   const [scrollMargin, setScrollMargin] = useState(0)
   const rowCount = Math.ceil(records.length / columnCount)
@@ -23,9 +24,10 @@ export function VirtualRecordGrid ({ records, layout, ...gridProps }) {
   const rows = virtualizer.getVirtualItems()
   const firstRowIndex = rows[0]?.index ?? 0
   const visibleRecords = records.slice(firstRowIndex * columnCount, (firstRowIndex + rows.length) * columnCount)
+  const gridStyle = { gridTemplateColumns: `repeat(${columnCount}, 1fr)`, gridAutoRows: rowHeight, paddingTop: firstRowIndex * rowHeight }
   return (
     <div ref={containerRef} style={{ height: rowCount * rowHeight }}>
-      <RecordGrid records={visibleRecords} layout={layout} firstRowIndex={firstRowIndex} {...gridProps} />
+      <RecordGrid records={visibleRecords} style={gridStyle} {...gridProps} />
     </div>
   )
 }

@@ -1,12 +1,12 @@
-import { Suspense } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useSelector } from 'react-redux'
 import { useRoutes } from 'react-router-dom'
 
-import { Skeleton } from '#guest/components/common/skeleton.jsx'
 import { PAGE_ROUTES } from '#guest/pages/page-routes.jsx'
 import { selectBooth } from '#guest/store/booth.js'
 import { selectTexts } from '#guest/store/locale.js'
+
+import { DeferredProvider } from './deferred.jsx'
 
 function MessagePage ({ messageName }) {
   const { title, text, action } = useSelector(selectTexts)[messageName]
@@ -19,7 +19,7 @@ export function AppShell () {
   if (isBoothDeleted) return <MessagePage messageName='boothNotFound' />
   return (
     <ErrorBoundary fallback={<MessagePage messageName='pageFailed' />}>
-      <Suspense fallback={<Skeleton shape='row' itemCount={6} />}>{page}</Suspense>
+      <DeferredProvider>{page}</DeferredProvider>
     </ErrorBoundary>
   )
 }

@@ -9,7 +9,10 @@ import { selectIsStorageBlocked } from '#guest/store/connection.js'
 import styles from './page.module.css'
 import { ReconnectingBanner } from './reconnecting-banner.jsx'
 
-/** The frame of a page. The window scrolls its content, and dock stays at the bottom edge. */
+/**
+ * The frame of a page. The window scrolls its content, and dock stays at the bottom edge. A null initialScrollY leaves
+ * scroll and focus as they are, for a server-rendered page that the guest may already be using.
+ */
 export function Page ({ header, dock, isWide = false, initialScrollY = 0, children }) {
   const t = useTranslator()
   const isStorageBlocked = useSelector(selectIsStorageBlocked)
@@ -17,6 +20,7 @@ export function Page ({ header, dock, isWide = false, initialScrollY = 0, childr
 
   // The link that opened this page is gone, so focus and a screen reader's cursor restart at the top.
   useLayoutEffect(() => {
+    if (initialScrollY === null) return
     window.scrollTo(0, initialScrollY)
     pageRef.current.focus({ preventScroll: true })
   }, [initialScrollY])

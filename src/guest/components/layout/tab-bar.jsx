@@ -1,18 +1,17 @@
 import { mdiAlbum, mdiMessageOutline, mdiTicketConfirmationOutline } from '@mdi/js'
-import { Suspense } from 'react'
 import { useSelector } from 'react-redux'
 import { NavLink, useMatch } from 'react-router-dom'
 
-import { createLazyComponent } from '#guest/backend/load-module.js'
 import { Icon } from '#guest/components/common/icon.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
 import { PATHS } from '#guest/routes.js'
 import { selectCrateView } from '#guest/store/crate-view.js'
 import { selectUnreadMessageCount } from '#guest/store/guest.js'
 
+import { createDeferredComponent } from './deferred.jsx'
 import styles from './tab-bar.module.css'
 
-const NowPlayingStrip = createLazyComponent(() => import('#guest/components/live/now-playing-strip.jsx'), 'NowPlayingStrip')
+const NowPlayingStrip = createDeferredComponent('NowPlayingStrip')
 
 function Tab ({ to, icon, label, unreadCount = 0 }) {
   const t = useTranslator()
@@ -32,7 +31,7 @@ export function TabBar ({ hasNowPlayingStrip = false }) {
   const unreadCount = useSelector(selectUnreadMessageCount)
   return (
     <>
-      {hasNowPlayingStrip && <Suspense><NowPlayingStrip /></Suspense>}
+      {hasNowPlayingStrip && <NowPlayingStrip />}
       <nav aria-label={t('tabs.label')} className={styles.tabBar}>
         <Tab to={{ pathname: PATHS.crate, search: isOnCrate ? '' : crateView.search }} icon={mdiAlbum} label={t('tabs.crate')} />
         <Tab to={PATHS.status} icon={mdiTicketConfirmationOutline} label={t('tabs.status')} />

@@ -48,6 +48,7 @@ export default {
     resultCount_one: '{{count, number}} record',
     resultCount_other: '{{count, number}} records',
     waitingMark: 'No. {{position}} in the cue',
+    playingMark: 'Now playing',
     playedMark: 'Played tonight',
     emptyTitle: 'No records out yet',
     emptyText: 'The booth hasn’t opened any records for tonight. Check back soon.',

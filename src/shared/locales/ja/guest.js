@@ -46,6 +46,7 @@ export default {
     records: 'レコード',
     resultCount_other: '{{count, number}}枚',
     waitingMark: '{{position}}番目に再生',
+    playingMark: '再生中',
     playedMark: '今夜再生済み',
     emptyTitle: 'レコードはまだありません',
     emptyText: '今夜のレコードを準備しています。しばらくしてからご覧ください。',

@@ -46,6 +46,7 @@ export default {
     records: '음반',
     resultCount_other: '음반 {{count, number}}장',
     waitingMark: '대기 {{position}}번',
+    playingMark: '재생 중',
     playedMark: '오늘 나온 음반',
     emptyTitle: '아직 음반이 없어요',
     emptyText: '오늘 밤 신청할 수 있는 음반을 준비하고 있어요. 잠시 후 다시 확인해 주세요.',
