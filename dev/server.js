@@ -6,6 +6,7 @@ import './functions/silence-debug-log.js'
 
 import express from 'express'
 
+import { SCHEDULED_JOBS } from '#functions/function-registry.js'
 import { getProviderSettings } from '#functions/providers/provider-settings.js'
 
 import { DEV_PROJECT_ID, getPorts } from './addresses.js'
@@ -36,5 +37,5 @@ express().use((request, response) => functions.serveGuestPage(request, response)
 if (process.argv.includes('--demo')) {
   // The scheduler starts afterwards, or it would end the seed's past nights as idle.
   await seedDemo({ backend, clock, ports })
-  setInterval(() => functions.runScheduledJobs.run().catch(console.error), SCHEDULER_INTERVAL_MS)
+  for (const jobName of Object.keys(SCHEDULED_JOBS)) setInterval(() => functions[jobName].run().catch(console.error), SCHEDULER_INTERVAL_MS)
 }

@@ -10,7 +10,7 @@ import { createCallable } from './common/create-callable.js'
 import { CALLABLES, SCHEDULED_JOBS, TRIGGERS } from './function-registry.js'
 import { createGuestServer } from './guest-server/create-guest-server.js'
 
-const SCHEDULER_TIMEOUT_SECONDS = 540
+const SCHEDULE_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 540, memory: '512MiB' }
 
 function mapValues (object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))
@@ -23,11 +23,9 @@ function createTrigger ({ context, definition, secrets }) {
   ))
 }
 
-/** Runs every job to its end, so that one failing job does not starve the others. */
-async function runScheduledJobs (context) {
-  const results = await Promise.allSettled(SCHEDULED_JOBS.map((runJob) => runJob({ context })))
-  const errors = results.filter((result) => result.status === 'rejected').map((result) => result.reason)
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} of ${results.length} scheduled jobs failed`)
+/** Cloud Scheduler does not overlap the runs of one job, so each is its own function and a long one delays no other. */
+function createScheduledFunction ({ context, runJob, secrets }) {
+  return onSchedule({ ...SCHEDULE_OPTIONS, secrets }, () => runJob({ context }))
 }
 
 /**
@@ -38,10 +36,7 @@ export function createFunctions ({ context, guestPage, secrets = [] }) {
   return {
     ...mapValues(CALLABLES, (definition) => createCallable({ context, definition, secrets })),
     ...mapValues(TRIGGERS, (definition) => createTrigger({ context, definition, secrets })),
-    runScheduledJobs: onSchedule(
-      { schedule: 'every 1 minutes', timeoutSeconds: SCHEDULER_TIMEOUT_SECONDS, memory: '512MiB', secrets },
-      () => runScheduledJobs(context)
-    ),
+    ...mapValues(SCHEDULED_JOBS, (runJob) => createScheduledFunction({ context, runJob, secrets })),
     serveGuestPage: onRequest({ memory: '512MiB' }, createGuestServer({ context, guestPage }))
   }
 }

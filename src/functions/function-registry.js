@@ -24,5 +24,5 @@ export const CALLABLES = Object.assign({}, ...SUBJECTS.map((subject) => subject.
 /** By function name: `{ documentPattern, handler({ context, params, document }), options? }`, run on creation. */
 export const TRIGGERS = Object.assign({}, ...SUBJECTS.map((subject) => subject.triggers))
 
-/** Functions of `{ context }` that run every minute. */
-export const SCHEDULED_JOBS = SUBJECTS.flatMap((subject) => subject.scheduledJobs ?? [])
+/** By function name: a function of `{ context }` that runs every minute. */
+export const SCHEDULED_JOBS = Object.fromEntries(SUBJECTS.flatMap((subject) => subject.scheduledJobs ?? []).map((runJob) => [runJob.name, runJob]))

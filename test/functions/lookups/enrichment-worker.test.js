@@ -57,7 +57,7 @@ function startStalledWorker (provider) {
 test('the scheduled function settles the pending records of every booth', async () => {
   const boothIds = [await createPendingBooth(NEW_BATCH_SIZE + 1), await createPendingBooth(1)]
 
-  await backend.functions.runScheduledJobs.run()
+  await backend.functions.runScheduledLookups.run()
 
   expect(await Promise.all(boothIds.map(fetchPendingCount))).toEqual([0, 0])
 })
@@ -165,7 +165,7 @@ test('the scheduled function completes more than one batch of matched records', 
   const boothId = await createPendingBooth(DUE_BATCH_SIZE + 1)
   await runEnrichmentWorker({ context })
 
-  await backend.functions.runScheduledJobs.run()
+  await backend.functions.runScheduledLookups.run()
 
   expect(await fetchIncompleteCount(boothId)).toBe(0)
 })
