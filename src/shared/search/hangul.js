@@ -1,7 +1,9 @@
-// Hangul rules for search. They work on conjoining jamo, which NFD produces: initial, vowel and optional final.
+// Hangul rules for search. They work on the jamo into which NFD splits a syllable: initial, vowel and optional final.
 
 const FINALS = 'ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ'
-const INITIALS = 'ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ'
+const INITIALS = 'ㄱㄲㄴㄷㄹㅁㅂㅅㅆㅇㅈㅊㅋㅌㅍㅎ'
+const ALL_INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'
+const FIRST_CONJOINING_INITIAL = 0x1100
 
 // Each entry is a jamo that takes two keystrokes, followed by those keystrokes: vowels, finals, then lone consonants.
 const COMPOUND_JAMO = [
@@ -13,11 +15,19 @@ const COMPOUND_JAMO = [
 const KEYSTROKES_BY_JAMO = new Map(COMPOUND_JAMO.map((entry) => [entry[0], entry.slice(1)]))
 const COMPOUND_JAMO_PATTERN = new RegExp(`[${[...KEYSTROKES_BY_JAMO.keys()].join('')}]`, 'g')
 const VOWELS_AND_FINALS_PATTERN = /[\u1160-\u11ff]+/g
-const ADJACENT_INITIALS_PATTERN = /[\u1100-\u1112]{2}/
+const ADJACENT_INITIALS_PATTERN = /[ㄱ-ㅎ]{2}/
 
 /** Splits each two-keystroke jamo, so that 고 is a prefix of 과 and ㅄ is the initials ㅂㅅ. */
 export function splitCompoundJamo (text) {
   return text.replace(COMPOUND_JAMO_PATTERN, (jamo) => KEYSTROKES_BY_JAMO.get(jamo))
+}
+
+/**
+ * Replaces each conjoining initial with its standalone letter. V8 scans a string for the larger byte of a character,
+ * which all conjoining initials share, so a search for one would stop at every jamo.
+ */
+export function detachInitials (text) {
+  return text.replace(/[\u1100-\u1112]/g, (initial) => ALL_INITIALS[initial.charCodeAt(0) - FIRST_CONJOINING_INITIAL])
 }
 
 /** Reduces each syllable to its initial: 유재하 becomes ㅇㅈㅎ. */

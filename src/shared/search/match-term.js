@@ -10,7 +10,8 @@ const WHOLE_LINE_SCORE = 12
 const ALTERNATIVE_PENALTY = 1
 
 // Only the first word that starts with the spelling is examined, which saves two more scans of the text.
-function getPositionScore ({ spaced, compact }, spelling) {
+function getSpellingScore ({ spaced, compact }, spelling) {
+  if (!compact.includes(spelling.text)) return 0
   if (spelling.canSpanWords && compact.includes(spelling.wholeLine)) return WHOLE_LINE_SCORE
   const index = spaced.indexOf(spelling.wordStart)
   if (index !== -1) {
@@ -24,9 +25,8 @@ function getPositionScore ({ spaced, compact }, spelling) {
 /** Scores the first spelling of term that matches. A short spelling matches only at the start of a word. */
 export function getExactScore (searchText, { spellings }) {
   for (let index = 0; index < spellings.length; index++) {
-    const spelling = spellings[index]
-    const score = searchText.compact.includes(spelling.text) ? getPositionScore(searchText, spelling) : 0
-    if (score > 0) return spelling.isAlternative ? score - ALTERNATIVE_PENALTY : score
+    const score = getSpellingScore(searchText, spellings[index])
+    if (score > 0) return spellings[index].isAlternative ? score - ALTERNATIVE_PENALTY : score
   }
   return 0
 }

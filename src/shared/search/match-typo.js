@@ -1,13 +1,11 @@
 // Matches a term with one typo: a letter or syllable that is wrong, missing, extra, or swapped with the next.
 
 const ROMAJI_SYLLABLE = '[B-DF-HJ-NP-TV-Z]{0,3}[AEIOU]'
-const HANGUL_SYLLABLE = '[\\u1100-\\u115f][\\u1160-\\u11ff]*'
+const HANGUL_SYLLABLE = '[ㄱ-ㅎ][\\u1160-\\u11ff]*'
 
 // With fewer units than minCount, one edit matches a large part of any crate.
-const UNIT_KINDS = [
-  { wildcard: '[^ \\n]', minCount: 4 },
-  { wildcard: `(?:${ROMAJI_SYLLABLE}|${HANGUL_SYLLABLE}|[^ \\na-z0-9])`, minCount: 3 }
-]
+const LETTER_UNIT = { wildcard: '[^ \\n]', minCount: 4 }
+const SYLLABLE_UNIT = { wildcard: `(?:${ROMAJI_SYLLABLE}|${HANGUL_SYLLABLE}|[^ \\na-z0-9])`, minCount: 3 }
 const LONG_WORD_UNIT_COUNT = 7
 const MAX_UNIT_COUNT = 40
 const MAX_UNIT_LENGTH = 5
@@ -37,7 +35,7 @@ function getFragments (units) {
 }
 
 // With no JIT a pattern is far slower than indexOf, so it runs only on the text around each fragment.
-function createProbes ({ spelling: { text, mustStartWord }, unitKind: { wildcard, minCount } }) {
+function createProbes ({ spelling: { text, mustStartWord }, unit: { wildcard, minCount } }) {
   const units = text.match(new RegExp(wildcard, 'g')) ?? []
   if (units.join('') !== text || units.length < minCount || units.length > MAX_UNIT_COUNT) return []
   const source = createPatternSource({ units, wildcard })
@@ -55,12 +53,18 @@ function createProbes ({ spelling: { text, mustStartWord }, unitKind: { wildcard
   })
 }
 
+// A typo in kana or Hangul changes a whole syllable. In Latin letters, or in a word of two syllables, it is one letter.
+function createSpellingProbes (spelling) {
+  const syllableProbes = spelling.isAlternative ? [] : createProbes({ spelling, unit: SYLLABLE_UNIT })
+  return syllableProbes.length > 0 ? syllableProbes : createProbes({ spelling, unit: LETTER_UNIT })
+}
+
 /** Returns the probes, as findEntries takes them, that find term with one typo. */
 export function getTypoProbes (term) {
   if (!probesByTerm.has(term)) {
     // The word as typed, in Latin letters and as kana. Other spellings are already one change away from it.
     const spellings = term.spellings.filter(({ text }) => text.toLowerCase() === term.word.toLowerCase())
-    probesByTerm.set(term, spellings.flatMap((spelling) => UNIT_KINDS.flatMap((unitKind) => createProbes({ spelling, unitKind }))))
+    probesByTerm.set(term, spellings.flatMap(createSpellingProbes))
   }
   return probesByTerm.get(term)
 }

@@ -18,7 +18,7 @@ function createSpelling ({ text, isAlternative }) {
     text,
     isAlternative,
     mustStartWord: (isAlternative ? SHORT_ALTERNATIVE_PATTERN : SHORT_WORD_PATTERN).test(text),
-    canSpanWords: text.length > 1,
+    canSpanWords: text.length > 2,
     wordStart: ` ${text}`,
     lineStart: `\n${text}`,
     wholeLine: `\n${text}\n`

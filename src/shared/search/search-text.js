@@ -1,6 +1,6 @@
 // Normalizes text for search: case, accents, punctuation, character width and script.
 
-import { getHangulInitials, splitCompoundJamo } from './hangul.js'
+import { detachInitials, getHangulInitials, splitCompoundJamo } from './hangul.js'
 import { romanizeKana, simplifyRomaji } from './romaji.js'
 
 // Letters that NFD does not decompose.
@@ -10,7 +10,7 @@ const PUNCTUATION_REPLACEMENTS = { "'": '', '`': '', '‘': '', '’': '', ʼ: '
 const NON_ASCII_PATTERN = /[^\n -~]/
 const HANGUL_PATTERN = /[\u1100-\u11ff]/
 // Everything but the characters that are common and already normal: ASCII letters and digits, jamo and kanji.
-const UNCOMMON_CHARACTER_PATTERN = /[^a-zA-Z0-9 \n\u1100-\u11ff\u4e00-\u9fff]/gu
+const UNCOMMON_CHARACTER_PATTERN = /[^a-zA-Z0-9 \nㄱ-ㅎ\u1100-\u11ff\u4e00-\u9fff]/gu
 
 function normalizeCharacter (character) {
   const replacement = PUNCTUATION_REPLACEMENTS[character] ?? PLAIN_LETTERS[character]
@@ -21,7 +21,7 @@ function normalizeCharacter (character) {
 
 function normalizeScripts (text) {
   const lowercaseText = splitCompoundJamo(text).normalize('NFKC').toLowerCase()
-  return splitCompoundJamo(romanizeKana(lowercaseText).normalize('NFD'))
+  return detachInitials(splitCompoundJamo(romanizeKana(lowercaseText).normalize('NFD')))
 }
 
 /** Returns text as words of unaccented lowercase letters, jamo and uppercase romaji. Line breaks are kept. */

@@ -12,6 +12,7 @@ const STROKE_WIDTH = 3
 const MAX_EXTENSION = 5 * BOX_HEIGHT
 const MIN_ROW_ENERGY_RATIO = 0.2
 const MIN_COLUMN_ENERGY_RATIO = 0.3
+const MIN_SIGNAL_TO_NOISE_RATIO = 2.5
 const MAX_GAP_RATIO = 1.2
 const SMALL_TEXT_PHOTO_RATIO = 0.025
 const MARGIN_RATIO = 0.2
@@ -37,7 +38,7 @@ function findTextColumns ({ textRows, maxGap }) {
   const values = getMovingAverages(getColumnMeans(textRows), STROKE_WIDTH)
   const [textEnergy] = getPercentiles(values.subarray(MAX_EXTENSION, STROKE_WIDTH - MAX_EXTENSION), [0.5])
   const [noise] = getPercentiles(values, [0.15])
-  const threshold = Math.max(2.5 * noise, noise + MIN_COLUMN_ENERGY_RATIO * (textEnergy - noise))
+  const threshold = Math.max(MIN_SIGNAL_TO_NOISE_RATIO * noise, noise + MIN_COLUMN_ENERGY_RATIO * (textEnergy - noise))
   return [
     findRunEnd({ values, startIndex: MAX_EXTENSION + BOX_HEIGHT / 4, step: -1, threshold, maxGap }),
     findRunEnd({ values, startIndex: values.length - MAX_EXTENSION - BOX_HEIGHT / 4, step: 1, threshold, maxGap })
