@@ -34,8 +34,10 @@ export async function createGuestApp ({ loadFirebase }) {
 
   let backendPromise
   function loadBackend () {
-    backendPromise ??= loadModule(() => Promise.all([import('./backend/create-backend.js'), loadFirebase(pageData.firebaseConfig)]))
-      .then(([{ createBackend }, firebase]) => createBackend(firebase))
+    backendPromise ??= Promise.all([
+      loadModule(() => import('./backend/create-backend.js')),
+      loadModule(() => loadFirebase(pageData.firebaseConfig))
+    ]).then(([{ createBackend }, firebase]) => createBackend(firebase))
     return backendPromise
   }
 

@@ -1,14 +1,12 @@
 // The two HTML documents of the guest server: the app's shell, and a page that only shows a message.
 
+import escapeHtml from 'escape-html'
+
 import { formatThemeCss } from '#shared/theme/theme-css.js'
 import { DEFAULT_ACCENT_COLOR, SCHEME_COLORS } from '#shared/theme/tokens.js'
 
 const ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill="${DEFAULT_ACCENT_COLOR}" fill-rule="evenodd" d="M3 1h18v22l-3-3-3 3-3-3-3 3-3-3-3 3zM7 10a5 5 0 1 0 10 0a5 5 0 1 0-10 0"/></svg>`
 const ICON_URL = `data:image/svg+xml,${encodeURIComponent(ICON_SVG)}`
-
-function escapeHtml (text) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
-}
 
 /** Escapes every "<", so that a `</script>` or `<!--` in a name cannot end the element that holds the JSON. */
 function formatInlineJson (value) {

@@ -58,7 +58,7 @@ export function CratePage () {
   }
 
   return (
-    <Page isWide header={HEADER} dock={DOCK} initialScrollY={savedScrollY}>
+    <Page isWide isDockFirst header={HEADER} dock={DOCK} initialScrollY={savedScrollY}>
       <div className={styles.banner}><ClosedBanner /></div>
       {isEmpty && (
         <EmptyState icon={mdiAlbum} title={t('crate.emptyTitle')} text={t('crate.emptyText')}>

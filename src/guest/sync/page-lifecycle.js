@@ -1,11 +1,13 @@
 // The page's one source of network and visibility transitions. Its subscriptions last as long as the page.
 
+import { subscribeToModuleRetries } from '#guest/backend/load-module.js'
+
 /** Calls onChange({ source, isConnected }) when the browser goes offline or online, or a chunk fails to load. */
 export function subscribeToConnection (onChange) {
   const reportNetwork = () => onChange({ source: 'network', isConnected: navigator.onLine })
   window.addEventListener('online', reportNetwork)
   window.addEventListener('offline', reportNetwork)
-  window.addEventListener('vite:preloadError', () => onChange({ source: 'modules', isConnected: false }))
+  subscribeToModuleRetries((isRetrying) => onChange({ source: 'modules', isConnected: !isRetrying }))
 }
 
 /** Calls onResume when the tab becomes visible again, or the network returns. */

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 
 import { cueFromGuestPage, fetchCueByTitle, getCueSlip, openGuestPage, spyOnChimes } from '#test/e2e/support/guest-page.js'
 import { test as baseTest } from '#test/e2e/support/pages.js'
+import { context } from '#test/support/backend.js'
 import { createOpenBooth } from '#test/support/booths.js'
 
 const RECORD = { artist: 'Sade', title: 'Promise', coverUrl: '/images/unknown/cover' }
@@ -14,7 +15,7 @@ const test = baseTest.extend({
     await openGuestPage({ guestPage, booth })
     await cueFromGuestPage({ guestPage, title: RECORD.title })
     const { id: cueId, sessionId } = await fetchCueByTitle({ booth, title: RECORD.title })
-    await provideFixture({ ownerClient: booth.ownerClient, cueId, sessionId, fetchChimeCount, cueSlip: getCueSlip({ guestPage, title: RECORD.title }) })
+    await provideFixture({ ...booth, cueId, sessionId, fetchChimeCount, cueSlip: getCueSlip({ guestPage, title: RECORD.title }) })
   }
 })
 
@@ -43,6 +44,16 @@ test('a muted chime leaves only the visual alert', async ({ guestPage, night: { 
   await ownerClient.playCue({ cueId })
 
   await expect(guestPage.getByRole('alert')).toContainText('Your record is on!')
+  expect(await fetchChimeCount()).toBe(0)
+})
+
+test('a quiet room does not chime', async ({ guestPage, night: { boothId, ownerClient, cueId, cueSlip, fetchChimeCount } }) => {
+  await context.firestore.doc(`booths/${boothId}`).update({ isQuietRoom: true })
+  await expect(guestPage.getByRole('button', { name: 'Chime when my record starts' })).toBeHidden()
+
+  await ownerClient.playCue({ cueId })
+
+  await expect(cueSlip).toContainText('On now')
   expect(await fetchChimeCount()).toBe(0)
 })
 

@@ -57,6 +57,15 @@ test('the page shows "Reconnecting" while offline, and catches up when the netwo
   await expect(guestPage.getByText('Reconnecting')).toBeHidden()
 })
 
+test('a chunk that fails to load is loaded again', async ({ guestPage }) => {
+  await guestPage.route('**/assets/deferred-*.js', (route) => route.abort(), { times: 1 })
+
+  await openGuestPage({ guestPage, booth: await createOpenBooth(), path: '/cues' })
+
+  await expect(guestPage.getByRole('heading', { name: 'No cues yet' })).toBeVisible()
+  await expect(guestPage.getByText('Reconnecting')).toBeHidden()
+})
+
 test('a guest whose browser blocks storage is warned and can still cue', async ({ guestPage }) => {
   await blockStorage(guestPage)
   await openGuestPage({ guestPage, booth: await createOpenBooth({ recordCount: 1 }) })

@@ -11,9 +11,10 @@ import { ReconnectingBanner } from './reconnecting-banner.jsx'
 
 /**
  * The frame of a page. The window scrolls its content, and dock stays at the bottom edge. A null initialScrollY leaves
- * scroll and focus as they are, for a server-rendered page that the guest may already be using.
+ * scroll and focus as they are, for a server-rendered page that the guest may already be using. isDockFirst puts
+ * the dock first in the focus order, for content that is too long to tab through.
  */
-export function Page ({ header, dock, isWide = false, initialScrollY = 0, children }) {
+export function Page ({ header, dock, isWide = false, isDockFirst = false, initialScrollY = 0, children }) {
   const t = useTranslator()
   const isStorageBlocked = useSelector(selectIsStorageBlocked)
   const pageRef = useRef(null)
@@ -25,15 +26,19 @@ export function Page ({ header, dock, isWide = false, initialScrollY = 0, childr
     pageRef.current.focus({ preventScroll: true })
   }, [initialScrollY])
 
+  const footer = (
+    <footer className={styles.dock}>
+      {isStorageBlocked && <Banner icon={mdiCookieOffOutline}>{t('banners.storageBlocked')}</Banner>}
+      <ReconnectingBanner />
+      {dock}
+    </footer>
+  )
   return (
     <div ref={pageRef} tabIndex={-1} className={styles.page} data-wide={isWide}>
       <header className={styles.header}>{header}</header>
+      {isDockFirst && footer}
       <main className={styles.main}>{children}</main>
-      <footer className={styles.dock}>
-        {isStorageBlocked && <Banner icon={mdiCookieOffOutline}>{t('banners.storageBlocked')}</Banner>}
-        <ReconnectingBanner />
-        {dock}
-      </footer>
+      {!isDockFirst && footer}
     </div>
   )
 }

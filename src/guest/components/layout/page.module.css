@@ -13,4 +13,4 @@
 .header, .main { display: flex; width: 100%; max-width: var(--column-width); margin: 0 auto; }
 .header { align-items: center; gap: var(--space-xs); padding: var(--space-sm) var(--space-lg); }
 .main { flex: 1; flex-direction: column; }
-.dock { position: sticky; bottom: 0; z-index: 2; padding-bottom: var(--safe-bottom); background: var(--color-background-chrome); }
+.dock { position: sticky; bottom: 0; z-index: 2; order: 1; padding-bottom: var(--safe-bottom); background: var(--color-background-chrome); }

@@ -1,7 +1,6 @@
 export default {
   common: {
     close: 'Close',
-    retry: 'Try again',
     loading: 'Loading',
     browse: 'Browse the crate',
     tooLong: 'Keep it to {{count}} characters.'

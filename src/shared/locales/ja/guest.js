@@ -1,7 +1,6 @@
 export default {
   common: {
     close: '閉じる',
-    retry: '再試行',
     loading: '読み込み中',
     browse: 'レコード棚を見る',
     tooLong: '{{count}}文字以内で入力してください。'

@@ -1,7 +1,6 @@
 export default {
   common: {
     close: '닫기',
-    retry: '다시 시도',
     loading: '불러오는 중',
     browse: '음반 둘러보기',
     tooLong: '{{count}}자 이내로 입력해 주세요.'
