@@ -5,7 +5,9 @@ import { defineConfig } from 'vite'
 export default defineConfig({
   root: import.meta.dirname,
   publicDir: false,
-  oxc: { jsx: { runtime: 'automatic' } },
+  // Every build is a production build, whatever NODE_ENV the calling process has.
+  define: { 'process.env.NODE_ENV': '"production"' },
+  oxc: { jsx: { runtime: 'automatic', development: false } },
   build: {
     // In-app browsers use the system's web view, which is as old as the phone's last update.
     target: ['chrome100', 'safari15.4', 'firefox100'],

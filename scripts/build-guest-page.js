@@ -16,7 +16,6 @@ async function buildServerBundle ({ outputDirectory }) {
   await build({
     ...VITE_OPTIONS,
     ssr: { noExternal: true },
-    define: { 'process.env.NODE_ENV': '"production"' },
     build: {
       ssr: 'src/guest/server-entry.jsx',
       outDir: resolve(outputDirectory),

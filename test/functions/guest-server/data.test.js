@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { CATALOG_ALBUMS } from '#dev/catalog/albums.js'
 import { CACHE_TTL_MS } from '#functions/guest-server/catalog-reader.js'
 import { catalog, clock } from '#test/support/backend.js'
-import { createRecordFields, createTestBooth } from '#test/support/booths.js'
+import { createTestBooth } from '#test/support/booths.js'
 import { startGuestServer } from '#test/support/guest-server.js'
 import { uploadTestImage } from '#test/support/images.js'
 import { openNewSet } from '#test/support/open-set.js'
@@ -20,17 +20,6 @@ async function fetchPreview (trackFields) {
   const { fetchPath } = await startGuestServer()
   return fetchPath(`/api/${qrSlug}/records/${recordIds[0]}/preview?position=A%2F1`, { redirect: 'manual' })
 }
-
-test('no response contains shelfLocation', async () => {
-  const { qrSlug, recordIds } = await createTestBooth({ records: [{ ...createRecordFields(0), shelfLocation: 'Shelf Q-17' }] })
-  const { fetchPath } = await startGuestServer()
-
-  for (const path of [`/b/${qrSlug}`, `/api/${qrSlug}/catalog`, `/api/${qrSlug}/track-titles`, `/api/${qrSlug}/records/${recordIds[0]}`, `/b/${qrSlug}`]) {
-    const response = await fetchPath(path)
-    expect(response.status).toBe(200)
-    expect(await response.text()).not.toContain('Shelf Q-17')
-  }
-})
 
 test('the catalog drops deleted and unavailable records once its cache expires', async () => {
   const { qrSlug, recordIds, ownerClient } = await createTestBooth({ recordCount: 3 })

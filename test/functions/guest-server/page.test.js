@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { loadGuestPage } from '#functions/guest-server/load-guest-page.js'
-import { createTestBooth, insertRecords } from '#test/support/booths.js'
+import { createRecordFields, createTestBooth, insertRecords } from '#test/support/booths.js'
 import { startGuestServer } from '#test/support/guest-server.js'
 import { openNewSet } from '#test/support/open-set.js'
 
@@ -45,6 +45,17 @@ test('the page counts a record that was added after the catalog was cached', asy
   await insertRecords({ boothId, records: [{ artist: 'Sade', title: 'Promise' }] })
 
   expect((await fetchPageData(`/b/${qrSlug}`)).catalog.recordCount).toBe(2)
+})
+
+test('no response contains shelfLocation', async () => {
+  const { qrSlug, recordIds } = await createTestBooth({ records: [{ ...createRecordFields(0), shelfLocation: 'Shelf Q-17' }] })
+  const { fetchPath } = await startGuestServer({ guestPage })
+
+  for (const path of [`/b/${qrSlug}`, `/api/${qrSlug}/catalog`, `/api/${qrSlug}/track-titles`, `/api/${qrSlug}/records/${recordIds[0]}`, `/b/${qrSlug}`]) {
+    const response = await fetchPath(path)
+    expect(response.status).toBe(200)
+    expect(await response.text()).not.toContain('Shelf Q-17')
+  }
 })
 
 test('markup in a booth name or a record title stays text', async () => {
