@@ -21,6 +21,8 @@ export function getReleaseSettings () {
 
   const guestBaseUrl = required.EXPO_PUBLIC_GUEST_BASE_URL.replace(/\/+$/, '')
   if (!guestBaseUrl.startsWith('https://')) throw new Error(`EXPO_PUBLIC_GUEST_BASE_URL=${guestBaseUrl} must start with https://`)
+  // The guest page is served only at the root of its origin.
+  if (!/^https:\/\/[^/?#]+$/.test(guestBaseUrl)) throw new Error(`EXPO_PUBLIC_GUEST_BASE_URL=${guestBaseUrl} must have no path or query`)
 
   return {
     ...getOptionalSettings(),

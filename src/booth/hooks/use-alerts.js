@@ -53,10 +53,9 @@ export function useAlerts () {
     return push?.onMessage((message) => handlePushMessage(message))
   }, [push, crashReporter])
 
-  const handlePress = useEffectEvent((pathname) => {
-    if (pathname !== topPath) dispatch(screenOpened({ location: { pathname } }))
-  })
-  useEffect(() => notifications.subscribeToPresses((path) => handlePress(path)), [notifications])
+  useEffect(() => (
+    notifications.subscribeToPresses((pathname) => dispatch(screenOpened({ location: { pathname } })))
+  ), [notifications, dispatch])
 
   // The system asks once, so it asks when the reason is plain: as the first night starts.
   useEffect(() => {

@@ -1,32 +1,39 @@
 // What a screen knows about its position in the stack.
 
-import { createContext, useContext, useEffect } from 'react'
+import { createContext, useContext, useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
-export const ScreenContext = createContext({ isFocused: true, hasBottomInset: true, goBack: null, setIsDirty: null })
+// The default is for a screen outside the stack: an account screen, or the Cue in a tablet's first pane.
+export const ScreenContext = createContext({ isFocused: true, isRoot: true, hasBottomInset: true, goBack: null })
 
-/** Returns `{ isFocused, hasBottomInset, goBack }`. goBack is null on a tab's root. */
+/** Returns `{ isFocused, isRoot, hasBottomInset, goBack, closeScreen }`. goBack asks about unsaved input; closeScreen does not. */
 export function useScreen () {
   return useContext(ScreenContext)
 }
 
-/** While isDirty, going back by button, swipe or Android's back asks before it discards the input. */
+/** While isDirty, any navigation that would close the screen asks before it discards the input. */
 export function useDiscardGuard (isDirty) {
   const { setIsDirty } = useContext(ScreenContext)
+
   useEffect(() => {
-    setIsDirty(isDirty)
-    return () => setIsDirty(false)
+    if (!isDirty) return
+    setIsDirty(true)
+    return () => { setIsDirty(false) }
   }, [isDirty, setIsDirty])
 }
 
-/** Handles Android's back with onBack, unless it is null. */
+/** Handles Android's back with onBack while the screen is focused, unless onBack is null. */
 export function useHardwareBack (onBack) {
+  const isEnabled = useScreen().isFocused && Boolean(onBack)
+  // The newest listener runs first, so subscribing again for each new onBack would change the order.
+  const handleBack = useEffectEvent(() => onBack())
+
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return
+    if (!isEnabled || Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack()
+      handleBack()
       return true
     })
     return () => subscription.remove()
-  }, [onBack])
+  }, [isEnabled])
 }

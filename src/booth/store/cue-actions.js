@@ -82,11 +82,12 @@ export function sendReply ({ cue, reply, shouldPass }) {
   }
 }
 
-/** targetIndex is the cue's index in the waiting list after the move. */
+/** targetIndex is the cue's index in the waiting list after the move. An index past the end makes it the last. */
 export function moveCue ({ cue, targetIndex }) {
   return (dispatch, getState) => {
     const otherCues = selectWaitingCues(getState()).filter(({ id }) => id !== cue.id)
-    const order = getOrderBetween({ previousOrder: otherCues[targetIndex - 1]?.order, nextOrder: otherCues[targetIndex]?.order })
+    const nextIndex = Math.min(targetIndex, otherCues.length)
+    const order = getOrderBetween({ previousOrder: otherCues[nextIndex - 1]?.order, nextOrder: otherCues[nextIndex]?.order })
     return dispatch(runCueAction({ functionName: 'moveCue', input: { cueId: cue.id, order }, changes: [{ cueId: cue.id, fields: { order } }] }))
   }
 }

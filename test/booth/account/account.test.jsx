@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { PATHS } from '#booth/routes.js'
 import { selectBooth } from '#booth/store/account.js'
@@ -6,15 +6,8 @@ import { addRecord } from '#booth/store/crate-edits.js'
 import { selectIsCrateLoaded } from '#booth/store/crate.js'
 import { fetchAuthMail } from '#dev/functions/auth-mail.js'
 import { createClient, createOwnerClient } from '#test/booth/support/clients.js'
+import { fillField, pressButton, pressControl } from '#test/booth/support/controls.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
-
-async function pressControl (name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }))
-}
-
-async function fillField (label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
-}
 
 async function renderOwnerScreen ({ path, isPro = false, adapterOverrides }) {
   const client = await createOwnerClient()
@@ -32,11 +25,11 @@ function waitForBooth (store, expectedFields) {
 
 test('a refused sign-in shows its error and keeps the form', async () => {
   renderBooth({ client: createClient() })
-  await pressControl('Sign in')
+  await pressButton('Sign in')
   await fillField('Email', 'nobody@cueslip.test')
   await fillField('Password', 'wrong-password')
 
-  await pressControl('Sign in')
+  await pressButton('Sign in')
 
   expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen()
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('nobody@cueslip.test')
@@ -45,11 +38,11 @@ test('a refused sign-in shows its error and keeps the form', async () => {
 test('the password reset sends a link to the email typed for sign-in', async () => {
   const { email } = await createOwnerClient()
   renderBooth({ client: createClient() })
-  await pressControl('Sign in')
+  await pressButton('Sign in')
   await fillField('Email', email)
-  await pressControl('Forgot your password?')
+  await pressButton('Forgot your password?')
 
-  await pressControl('Send link')
+  await pressButton('Send link')
 
   await screen.findByText('Check your inbox')
   expect(await fetchAuthMail()).toContainEqual(expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }))
@@ -57,28 +50,28 @@ test('the password reset sends a link to the email typed for sign-in', async () 
 
 test('choosing a cap stores it in the booth', async () => {
   const { store } = await renderOwnerScreen({ path: PATHS.settings })
-  await pressControl(/Cues per guest/)
+  await pressButton(/Cues per guest/)
 
-  await pressControl('3', 'radio')
+  await pressControl('radio', '3')
 
   await waitForBooth(store, { capPerGuest: 3 })
 })
 
 test('renaming the booth stores the trimmed name', async () => {
   const { store } = await renderOwnerScreen({ path: PATHS.settings })
-  await pressControl(/Booth name/)
+  await pressButton(/Booth name/)
   await fillField('Booth name', ' 사이드 비 ')
 
-  await pressControl('Save')
+  await pressButton('Save')
 
   await waitForBooth(store, { name: '사이드 비' })
 })
 
 test('the language that an owner chooses applies to the app and to the booth', async () => {
   const { store } = await renderOwnerScreen({ path: PATHS.settings })
-  await pressControl(/Language/)
+  await pressButton(/Language/)
 
-  await pressControl('日本語', 'radio')
+  await pressControl('radio', '日本語')
 
   expect(await screen.findByRole('tab', { name: '設定' })).toBeSelected()
   await waitForBooth(store, { language: 'ja' })
@@ -87,8 +80,8 @@ test('the language that an owner chooses applies to the app and to the booth', a
 test('a pending purchase starts Pro when the store approves it', async () => {
   const { adapters: { billing } } = await renderOwnerScreen({ path: PATHS.plan })
   billing.outcome = 'pending'
-  await pressControl(/Monthly/, 'radio')
-  await pressControl('Go Pro')
+  await pressControl('radio', /Monthly/)
+  await pressButton('Go Pro')
   await screen.findByText(/waiting for approval/)
 
   await act(billing.approvePendingPurchase)
@@ -100,7 +93,7 @@ test('restoring an earlier purchase starts Pro', async () => {
   const { adapters, store } = await renderOwnerScreen({ path: PATHS.plan })
   adapters.billing.ownedProductId = 'pro_yearly'
 
-  await pressControl('Restore purchase')
+  await pressButton('Restore purchase')
 
   await waitForBooth(store, { plan: 'pro' })
 })
@@ -115,7 +108,7 @@ test('saving an accent color stores it in the booth', async () => {
   const { store } = await renderOwnerScreen({ path: PATHS.accentColor, isPro: true })
   await fillField('Hex code', '2CC5C9')
 
-  await pressControl('Save')
+  await pressButton('Save')
 
   await waitForBooth(store, { accentColor: '#2cc5c9' })
 })
@@ -127,17 +120,17 @@ test('saving an empty tip link removes it from the booth', async () => {
   openPath(PATHS.tipLink)
   await fillField('Payment link', '')
 
-  await pressControl('Save')
+  await pressButton('Save')
 
   await waitForBooth(store, { tipUrl: null })
 })
 
 test('inviting staff opens the share sheet with the invited email', async () => {
   const { adapters } = await renderOwnerScreen({ path: PATHS.staff, isPro: true })
-  await pressControl('Invite staff')
+  await pressButton('Invite staff')
   await fillField('Email', 'haru@cueslip.test')
 
-  await pressControl('Invite and share')
+  await pressButton('Invite and share')
 
   await waitFor(() => expect(adapters.share.sharedItems).toEqual([{ text: expect.stringContaining('haru@cueslip.test') }]))
 })
@@ -146,7 +139,7 @@ test('exporting the crate opens the share sheet with a CSV file', async () => {
   const { adapters, store } = await renderOwnerScreen({ path: PATHS.settings, isPro: true })
   await act(() => store.dispatch(addRecord({ fields: { artist: 'Sade', title: 'Promise' } })))
 
-  await pressControl(/Export crate/)
+  await pressButton(/Export crate/)
 
   expect(adapters.share.sharedItems).toMatchObject([{ mimeType: 'text/csv', text: expect.stringContaining('Sade,Promise') }])
 })
@@ -155,7 +148,7 @@ test('signing out past the warning of an unsent edit removes the booth from the 
   const { adapters, store, client } = await renderOwnerScreen({ path: PATHS.settings })
   act(() => adapters.network.setHasNetwork(false))
   await act(() => store.dispatch(addRecord({ fields: { artist: 'Sade', title: 'Promise' } })))
-  await pressControl(/Sign out/)
+  await pressButton(/Sign out/)
   await screen.findByText(/1 crate edit hasn’t been sent/)
 
   await userEvent.press(screen.getByLabelText('Sign out'))
@@ -170,9 +163,9 @@ test.each([
 ])('deleting the booth with $passwordKind password shows "$expectedText"', async ({ getPassword, expectedText }) => {
   const { client } = await renderOwnerScreen({ path: PATHS.deleteAccount })
   await fillField('Password', getPassword(client))
-  await pressControl('Delete booth')
+  await pressButton('Delete booth')
 
-  await pressControl('Delete for good')
+  await pressButton('Delete for good')
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })

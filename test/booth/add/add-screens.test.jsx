@@ -4,6 +4,7 @@ import { PATHS } from '#booth/routes.js'
 import { lookUpScan } from '#booth/store/barcode-records.js'
 import { selectRecords } from '#booth/store/crate.js'
 import { createOwnerClient } from '#test/booth/support/clients.js'
+import { pressButton, pressControl } from '#test/booth/support/controls.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
 
 // "Kind of Blue" in the local catalog.
@@ -55,7 +56,7 @@ test('Undo removes a scanned record from the crate', async () => {
   const { getRecords, scanBarcode } = await openScanner()
   scanBarcode(EAN_13)
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }))
+  await pressButton('Undo')
 
   await screen.findByText('No scans yet')
   expect(getRecords()).toEqual([])
@@ -89,7 +90,7 @@ test('an offline scan is added after a restart, without opening the scanner', as
 
 test('an offline scan is still listed, with its result, after the scanner was closed', async () => {
   const { openPath, restoreNetwork } = await scanOffline(UNKNOWN_BARCODE)
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }))
+  await pressButton('Back')
   restoreNetwork()
 
   openPath(PATHS.barcode)
@@ -119,10 +120,10 @@ test('a barcode with no match is kept on the record that is typed in for it', as
   const { getRecords, scanBarcode } = await openScanner()
   scanBarcode(UNKNOWN_BARCODE)
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Type in' }))
+  await pressButton('Type in')
   fireEvent.changeText(screen.getByLabelText('Artist'), 'House Band')
   fireEvent.changeText(screen.getByLabelText('Album title'), 'Private Pressing')
-  await userEvent.press(screen.getByRole('button', { name: 'Add to crate' }))
+  await pressButton('Add to crate')
 
   await screen.findByText('Added')
   expect(getRecords()).toMatchObject([{ title: 'Private Pressing', barcode: UNKNOWN_BARCODE }])
@@ -131,7 +132,7 @@ test('a barcode with no match is kept on the record that is typed in for it', as
 test('the flashlight switch lights the torch', async () => {
   const { adapters } = await openScanner()
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Flashlight' }))
+  await pressControl('switch', 'Flashlight')
 
   expect(adapters.barcodeScanner.isTorchOn()).toBe(true)
 })
@@ -141,7 +142,7 @@ test('with the camera refused, a typed barcode adds its record', async () => {
   await screen.findByRole('button', { name: 'Open settings' })
 
   fireEvent.changeText(screen.getByLabelText('Or type the barcode'), '4 00000 01001 4')
-  await userEvent.press(screen.getByRole('button', { name: 'Look up barcode' }))
+  await pressButton('Look up barcode')
 
   expect(await screen.findByText('Kind of Blue')).toBeOnTheScreen()
 })
@@ -150,7 +151,7 @@ test('pressing a search result adds its album', async () => {
   const { getRecords } = await openScreen({ path: PATHS.catalogSearch })
 
   fireEvent.changeText(screen.getByLabelText('Artist or album'), 'sade')
-  await userEvent.press(await screen.findByRole('button', { name: 'Add Diamond Life by Sade' }))
+  await pressButton('Add Diamond Life by Sade')
 
   await screen.findByText('In crate')
   expect(getRecords()).toMatchObject([{ title: 'Diamond Life', source: 'search' }])
@@ -161,7 +162,7 @@ test('Show more appends the next page of results', async () => {
   await userEvent.press(screen.getByText('Vinyl on Discogs'))
   fireEvent.changeText(screen.getByLabelText('Artist or album'), 'a')
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Show more' }))
+  await pressButton('Show more')
 
   // The list renders only its first rows without a layout.
   await waitFor(() => expect(screen.getByTestId('catalog-results').props.data.length).toBeGreaterThan(50))
@@ -171,7 +172,7 @@ test('choosing a match fills in the record and keeps the typed title', async () 
   const { getRecords } = await openScreen({ path: '/records/first/match', recordFields: { artist: 'Sade', title: 'Diamond' } })
 
   await userEvent.press(await screen.findByText('Diamond Life'))
-  await userEvent.press(await screen.findByRole('button', { name: 'Use this match' }))
+  await pressButton('Use this match')
 
   await screen.findByText('Record updated.')
   expect(getRecords()).toMatchObject([{ title: 'Diamond', year: 1984, enrichmentStatus: 'matched' }])

@@ -5,6 +5,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { selectRecordById } from '#booth/store/crate.js'
 import { selectScreenEntries } from '#booth/store/navigation.js'
 import { createOwnerClient } from '#test/booth/support/clients.js'
+import { fillField, pressButton, pressControl } from '#test/booth/support/controls.js'
 import { renderBooth } from '#test/booth/support/render-booth.jsx'
 
 const RECORDS_BY_ID = {
@@ -23,14 +24,10 @@ async function renderCrate (path) {
   return { ...app, sendEdit }
 }
 
-async function pressButton (name) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
-
 test('a search by track title lists only its record, with that track', async () => {
   await renderCrate('/crate')
 
-  fireEvent.changeText(await screen.findByLabelText('Artist, album or track'), 'watermelon')
+  await fillField('Artist, album or track', 'watermelon')
 
   expect(await screen.findByText('A2 Watermelon Man · Herbie Hancock')).toBeOnTheScreen()
   expect(screen.queryByText('Rumours')).not.toBeOnTheScreen()
@@ -40,7 +37,7 @@ test('choosing a sort changes only the query of the current screen', async () =>
   const { store } = await renderCrate('/crate')
   const [entry] = selectScreenEntries(store.getState())
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Artist' }))
+  await pressControl('radio', 'Artist')
 
   expect(selectScreenEntries(store.getState())).toMatchObject([{ key: entry.key, pathname: '/crate', search: '?sort=artist' }])
 })
@@ -48,7 +45,7 @@ test('choosing a sort changes only the query of the current screen', async () =>
 test('saving the record form keeps a field that another device changed meanwhile', async () => {
   const { store, sendEdit } = await renderCrate('/records/rumours/edit')
   const getRecord = () => selectRecordById(store.getState(), 'rumours')
-  fireEvent.changeText(await screen.findByLabelText('Shelf location'), 'R-02')
+  await fillField('Shelf location', 'R-02')
   await sendEdit('updateRecords', { recordIds: ['rumours'], fields: { year: 1977 } })
   await waitFor(() => expect(getRecord().year).toBe(1977))
 
@@ -59,7 +56,7 @@ test('saving the record form keeps a field that another device changed meanwhile
 
 test('the record form keeps its input when the disk is full', async () => {
   const { adapters } = await renderCrate('/records/rumours/edit')
-  fireEvent.changeText(await screen.findByLabelText('Shelf location'), 'R-02')
+  await fillField('Shelf location', 'R-02')
   adapters.storage.isFull = true
 
   await pressButton('Save')
@@ -96,7 +93,7 @@ test('deleting a record from its screen returns to the crate without it', async 
 test('a new set can be opened for tonight once it has records', async () => {
   await renderCrate('/sets')
   await pressButton('New set')
-  fireEvent.changeText(await screen.findByLabelText('Set name'), 'Late Jazz')
+  await fillField('Set name', 'Late Jazz')
   await pressButton('Create set')
   await pressButton('Choose records')
   await pressButton('All')
@@ -105,4 +102,24 @@ test('a new set can be opened for tonight once it has records', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Open tonight: Late Jazz', disabled: false }))
 
   expect(await screen.findByText('Open to guests')).toBeOnTheScreen()
+})
+
+test('a record that another device deletes leaves the selection', async () => {
+  const { sendEdit } = await renderCrate('/crate')
+  await pressButton('Select records')
+  await pressButton('All')
+
+  await sendEdit('deleteRecords', { recordIds: ['rumours'] })
+
+  expect(await screen.findByRole('heading', { name: '1 selected' })).toBeOnTheScreen()
+})
+
+test('opening a tab over an edited form asks first, and continues on Discard', async () => {
+  const { openPath } = await renderCrate('/records/rumours/edit')
+  await fillField('Shelf location', 'R-02')
+
+  await openPath('/cue')
+  await pressButton('Discard')
+
+  expect(await screen.findByRole('tab', { name: 'Cue' })).toBeSelected()
 })

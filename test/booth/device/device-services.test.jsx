@@ -10,6 +10,7 @@ import { liveDataApi } from '#booth/store/live-data.js'
 import { selectTopPath } from '#booth/store/navigation.js'
 import { selectTicketStatuses } from '#booth/store/printer.js'
 import { createGuestClient, createOwnerClient } from '#test/booth/support/clients.js'
+import { pressButton } from '#test/booth/support/controls.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
 
 /** Renders a Pro venue whose window is open. cueNewRecord adds a record and cues it as a guest. */
@@ -32,7 +33,7 @@ async function renderOpenVenue () {
 async function submitPrinterAddress ({ venue, address = 'printer.test' }) {
   await venue.openPath(PATHS.printer)
   await userEvent.paste(await screen.findByLabelText('Printer address'), address)
-  await userEvent.press(screen.getByRole('button', { name: 'Pair and print a test' }))
+  await pressButton('Pair and print a test')
 }
 
 /** Ends on the Cue screen, with the test ticket removed from the printer. */
@@ -82,7 +83,7 @@ describe('tickets', () => {
     await screen.findByText('The printer is out of paper or its cover is open.')
 
     venue.adapters.printerSocket.condition = 'ready'
-    await userEvent.press(screen.getByRole('button', { name: 'Reprint' }))
+    await pressButton('Reprint')
     await waitUntilPrinted({ store: venue.store, cueId })
 
     expect(getTicketTexts(venue)).toHaveLength(1)

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { createOwnerClient } from '#test/booth/support/clients.js'
+import { pressButton, pressControl } from '#test/booth/support/controls.js'
 import { renderBooth } from '#test/booth/support/render-booth.jsx'
 
 async function openScreen (path) {
@@ -10,35 +11,31 @@ async function openScreen (path) {
   return booth
 }
 
-async function pressControl (role, name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }))
-}
-
 async function pickCsvFile (text) {
   const { adapters } = await openScreen('/add/csv')
   adapters.documentPicker.queuedResults.push({ name: 'crate.csv', base64: Buffer.from(text).toString('base64') })
-  await pressControl('button', 'Choose a file')
+  await pressButton('Choose a file')
 }
 
 test('a file with no header is imported once its columns are chosen', async () => {
   await pickCsvFile('LP;Fela Kuti;Zombie\nLP;Steely Dan;Aja')
 
-  await pressControl('button', /^Artist/)
+  await pressButton(/^Artist/)
   await pressControl('radio', /Fela Kuti/)
-  await pressControl('button', /^Album title/)
+  await pressButton(/^Album title/)
   await pressControl('radio', /Zombie/)
-  await pressControl('button', 'Import 2 records')
+  await pressButton('Import 2 records')
 
   expect(await screen.findByRole('button', { name: /^Aja · Steely Dan/ })).toBeOnTheScreen()
 })
 
 test('a skipped row is added by hand', async () => {
   await pickCsvFile('artist,title\nFela Kuti,Zombie\n,Aja')
-  await pressControl('button', 'Import 1 record')
+  await pressButton('Import 1 record')
 
-  await pressControl('button', /No artist/)
+  await pressButton(/No artist/)
   await userEvent.paste(await screen.findByLabelText('Artist'), 'Steely Dan')
-  await pressControl('button', 'Add to crate')
+  await pressButton('Add to crate')
 
   expect(await screen.findByRole('button', { name: /^Aja · Steely Dan/ })).toBeOnTheScreen()
 })
@@ -46,9 +43,9 @@ test('a skipped row is added by hand', async () => {
 test('a private playlist is imported from the operator’s YouTube account', async () => {
   await openScreen('/add/playlist/youtube')
 
-  await pressControl('button', 'Connect YouTube')
+  await pressButton('Connect YouTube')
   await pressControl('radio', /City Pop Drive/)
-  await pressControl('button', 'Import playlist')
+  await pressButton('Import playlist')
 
   expect(await screen.findByText('5 records')).toBeOnTheScreen()
 })

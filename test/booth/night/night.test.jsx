@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto'
 
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native'
 
+import { selectBooth } from '#booth/store/account.js'
 import { foregroundChanged } from '#booth/store/connection.js'
 import { selectRecordById } from '#booth/store/crate.js'
+import { selectWaitingCues } from '#booth/store/queue.js'
 import { createGuestClient, createOwnerClient } from '#test/booth/support/clients.js'
+import { pressButton, pressControl } from '#test/booth/support/controls.js'
 import { renderBooth } from '#test/booth/support/render-booth.jsx'
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 /** Renders an open booth in which one Korean-speaking guest has cued each of titles. */
 async function renderNight (titles) {
@@ -23,7 +24,7 @@ async function renderNight (titles) {
 
   const booth = renderBooth({ client })
   await screen.findByRole('button', { name: 'Play' })
-  return { ...booth, callAsGuest, cueTitle }
+  return { ...booth, client, callAsGuest, cueTitle }
 }
 
 describe('the Cue', () => {
@@ -55,6 +56,16 @@ describe('the Cue', () => {
     await pressButton('Move down')
 
     await waitFor(() => expect(screen.getAllByTestId('cue-row')[0]).toHaveTextContent(/Stronger/))
+  })
+
+  test('the menu of a cue that another device passed offers no move', async () => {
+    const { store, client } = await renderNight(['Promise', 'Stronger'])
+    await pressButton('More actions')
+    await screen.findByText('Move down')
+
+    await client.backend.callFunction('passCue', { cueId: selectWaitingCues(store.getState())[0].id })
+
+    await waitFor(() => expect(screen.queryByText('Move down')).not.toBeOnTheScreen())
   })
 
   test('disables its actions while offline', async () => {
@@ -136,7 +147,7 @@ describe('the other tabs', () => {
   test('keep the screen awake during a session', async () => {
     const { adapters } = await renderNight(['Promise'])
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }))
+    await pressControl('tab', 'Settings')
 
     expect(adapters.keepAwake.getIsAwake()).toBe(true)
   })
@@ -149,6 +160,17 @@ describe('the other tabs', () => {
     await userEvent.press(within(await screen.findByTestId('sheet')).getByRole('button', { name: 'End night' }))
 
     expect(await screen.findByText('That’s a wrap')).toBeOnTheScreen()
+  })
+
+  test('the End night confirmation closes when another device ends the night', async () => {
+    const { client, store, openPath } = await renderNight(['Promise'])
+    openPath('/tonight')
+    await pressButton('End night')
+    await screen.findByText('End the night?')
+
+    await client.backend.callFunction('endSession', { sessionId: selectBooth(store.getState()).activeSessionId })
+
+    await waitFor(() => expect(screen.queryByText('End the night?')).not.toBeOnTheScreen())
   })
 
   test('a bar of Liner Notes opens its records', async () => {

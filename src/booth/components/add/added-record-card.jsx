@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { CoverWithDisc } from '#booth/components/common/cover-with-disc.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { PATHS } from '#booth/routes.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { formatDetails, formatDuration } from '#shared/text/format.js'
@@ -40,6 +41,8 @@ export function AddedRecordCard ({ record }) {
   const navigate = useNavigate()
   const status = getLookupStatus({ record, isOnline: useSelector(selectIsOnline) })
   const details = formatDetails([record.year, record.genre, record.bpm && t('common.bpm', { bpm: record.bpm })])
+  const statusText = status === 'matched' ? details : t(`add.lookup.${status}`)
+  useAnnouncement(formatDetails([record.title, statusText]))
   const openPath = (path) => navigate(generatePath(path, { recordId: record.id }))
 
   return (
@@ -49,7 +52,7 @@ export function AddedRecordCard ({ record }) {
         <View aria-live='polite' style={styles.fill}>
           <AppText variant='bodyStrong' numberOfLines={2}>{record.title}</AppText>
           <AppText variant='secondary' numberOfLines={1}>{record.artist}</AppText>
-          <AppText variant='caption' color='textMuted'>{status === 'matched' ? details : t(`add.lookup.${status}`)}</AppText>
+          <AppText variant='caption' color='textMuted'>{statusText}</AppText>
         </View>
       </Touchable>
       {record.tracks.map((track) => <TrackLine key={track.position} track={track} />)}

@@ -11,6 +11,7 @@ import { ChipGroup } from '#booth/components/common/chip.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { SearchField } from '#booth/components/common/search-field.jsx'
 import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { useCatalogSearch } from '#booth/hooks/use-catalog-search.js'
 import { getErrorText } from '#booth/i18n/error-text.js'
 import { TEXT_LIMITS } from '#shared/text/text-limits.js'
@@ -39,10 +40,12 @@ function SearchPlaceholder ({ search, fallbackAction }) {
 function ResultsFooter ({ search: { error, isLoading, isLastPageRedundant, hasNextPage, fetchNextPage } }) {
   const { t } = useTranslation()
   const hasFailed = Boolean(error) && !isLoading
+  const noticeText = !hasFailed && isLastPageRedundant ? t('add.search.noNewAlbums') : null
+  useAnnouncement(noticeText)
   return (
     <View style={styles.footer}>
       {hasFailed && <ErrorBanner error={error} />}
-      {!hasFailed && isLastPageRedundant && <AppText variant='secondary' color='textMuted' isCentered aria-live='polite'>{t('add.search.noNewAlbums')}</AppText>}
+      {Boolean(noticeText) && <AppText variant='secondary' color='textMuted' isCentered aria-live='polite'>{noticeText}</AppText>}
       {hasNextPage && <Button label={t(hasFailed ? 'common.retry' : 'add.search.showMore')} isPending={isLoading} onPress={() => fetchNextPage()} />}
     </View>
   )

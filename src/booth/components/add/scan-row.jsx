@@ -13,6 +13,7 @@ import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { Spinner } from '#booth/components/common/spinner.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { PATHS } from '#booth/routes.js'
 import { selectRecordByBarcode } from '#booth/store/barcode-records.js'
@@ -31,6 +32,8 @@ function RecordScanRow ({ scan, record, onRemove }) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const isDuplicate = scan.status === 'duplicate'
+  const statusText = t(isDuplicate ? 'add.scan.duplicate' : 'add.scan.added')
+  useAnnouncement(formatDetails([record.title, statusText]))
   const [undoScan] = useAsyncAction(async () => {
     await dispatch(deleteRecords({ recordIds: [record.id] }))
     onRemove(scan.barcode)
@@ -43,7 +46,7 @@ function RecordScanRow ({ scan, record, onRemove }) {
         <View style={styles.texts}>
           <AppText variant='bodyStrong' numberOfLines={1}>{record.title}</AppText>
           <AppText variant='secondary' color='textMuted' numberOfLines={1}>{formatDetails([record.artist, record.year])}</AppText>
-          <AppText variant='label' color={isDuplicate ? 'warning' : 'success'}>{t(isDuplicate ? 'add.scan.duplicate' : 'add.scan.added')}</AppText>
+          <AppText variant='label' color={isDuplicate ? 'warning' : 'success'} aria-live='polite'>{statusText}</AppText>
         </View>
       </Touchable>
       {scan.status === 'added' && <Button size='small' label={t('add.undo')} onPress={undoScan} />}
@@ -58,6 +61,8 @@ function BarcodeScanRow ({ scan: { barcode, status }, onRetry, onRemove }) {
   const isOnline = useSelector(selectIsOnline)
   const shownStatus = status === 'queued' && !isOnline ? 'offline' : status
   const isRemovable = shownStatus === 'offline' || shownStatus === 'failed'
+  const statusText = t(`add.scan.${shownStatus}`)
+  useAnnouncement(statusText)
 
   return (
     <View style={styles.row}>
@@ -65,7 +70,7 @@ function BarcodeScanRow ({ scan: { barcode, status }, onRetry, onRemove }) {
         <View style={styles.emptyCover}>{shownStatus === 'queued' ? <Spinner /> : <Icon name='barcode' color='textMuted' />}</View>
         <View style={styles.texts}>
           <AppText variant='secondaryStrong'>{barcode}</AppText>
-          <AppText variant='secondary' color={status === 'failed' ? 'error' : 'textMuted'}>{t(`add.scan.${shownStatus}`)}</AppText>
+          <AppText variant='secondary' color={status === 'failed' ? 'error' : 'textMuted'} aria-live='polite'>{statusText}</AppText>
         </View>
       </View>
       {status === 'unmatched' && <Button size='small' label={t('add.typeIn.title')} onPress={() => navigate(`${PATHS.typeIn}?barcode=${barcode}`)} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { getErrorText } from '#booth/i18n/error-text.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
@@ -12,6 +13,8 @@ import { Touchable } from './touchable.jsx'
 /** tone is 'warning' or 'error'. */
 export function Banner ({ text, icon = 'alert-circle-outline', tone = 'warning', actionLabel, onAction }) {
   const styles = useStyles()
+  useAnnouncement(text)
+
   return (
     <View role='alert' aria-live='polite' style={[styles.banner, styles[tone]]}>
       <Icon name={icon} size={20} color={tone} />

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useSelector } from 'react-redux'
 
+import { ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
@@ -19,6 +20,6 @@ export function LoadingState ({ error, rowCount }) {
 /** A list of live documents, with its loading, error and empty states. */
 export function LiveList ({ data, error, emptyState, ...listProps }) {
   if (!data) return <LoadingState error={error} />
-  if (data.length === 0) return emptyState
+  if (data.length === 0) return <ScreenScroll>{emptyState}</ScreenScroll>
   return <FlashList data={data} keyExtractor={(document) => document.id} maintainVisibleContentPosition={{ disabled: true }} {...listProps} />
 }

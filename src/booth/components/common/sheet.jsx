@@ -20,9 +20,9 @@ const NATIVE_DISMISS_MS = 80
 
 /**
  * A bottom sheet. onHidden runs once it has left the screen: iOS cannot present a picker, the share sheet or another
- * sheet while this one is closing.
+ * sheet while this one is closing. While isPending it cannot be dismissed, so that the result of its form is seen.
  */
-export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) {
+export function Sheet ({ isOpen, isPending = false, title, eyebrow, onClose, onHidden, children }) {
   const styles = useStyles()
   const colors = useColors()
   const { t } = useTranslation()
@@ -35,6 +35,10 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
   const [hasOpened, setHasOpened] = useState(false)
   if (isVisible && !hasOpened) setHasOpened(true)
   if (!hasOpened) return null
+
+  function handleDismiss () {
+    if (!isPending) onClose()
+  }
 
   function handleModalHide () {
     setTimeout(() => {
@@ -58,18 +62,18 @@ export function Sheet ({ isOpen, title, eyebrow, onClose, onHidden, children }) 
       backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       style={styles.modal}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
+      onBackdropPress={handleDismiss}
+      onBackButtonPress={handleDismiss}
       onModalHide={handleModalHide}
     >
-      <KeyboardAvoidingView testID='sheet' behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]}>
+      <KeyboardAvoidingView testID='sheet' behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]} onAccessibilityEscape={handleDismiss}>
         <ScrollView keyboardShouldPersistTaps='handled' bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               {Boolean(eyebrow) && <AppText variant='label' color='textMuted'>{eyebrow}</AppText>}
               <AppText variant='title' role='heading' numberOfLines={3}>{title}</AppText>
             </View>
-            <IconButton icon='close' label={t('common.close')} color='textMuted' style={styles.closeButton} onPress={onClose} />
+            <IconButton icon='close' label={t('common.close')} color='textMuted' isDisabled={isPending} style={styles.closeButton} onPress={onClose} />
           </View>
           {children}
         </ScrollView>

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { createStylesHook, useColors } from '#booth/theme/theme.js'
 import { TEXT_VARIANTS } from '#booth/theme/typography.js'
 import { getGraphemeCount } from '#shared/text/user-text.js'
@@ -18,6 +19,7 @@ export function TextField ({ label, isLabelHidden = false, value, errorText, hin
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
   const graphemeCount = graphemeLimit ? getGraphemeCount(value) : null
+  useAnnouncement(errorText && `${label}: ${errorText}`)
 
   function handleBlur (event) {
     setIsFocused(false)
@@ -47,7 +49,7 @@ export function TextField ({ label, isLabelHidden = false, value, errorText, hin
         )}
         {trailing}
       </View>
-      {Boolean(errorText) && <AppText variant='secondary' color='error' role='alert'>{errorText}</AppText>}
+      {Boolean(errorText) && <AppText variant='secondary' color='error' role='alert' aria-live='polite'>{errorText}</AppText>}
       {!errorText && Boolean(hintText) && <AppText variant='secondary' color='textMuted'>{hintText}</AppText>}
     </View>
   )

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
@@ -16,7 +16,14 @@ const TAB_BAR_CLEARANCE = 72
 /** action is an optional `{ label, onPress }`. */
 export function showToast ({ text, isError = false, action }) {
   AccessibilityInfo.announceForAccessibility(text)
-  Toast.show({ type: 'message', text1: text, props: { isError, action }, visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS })
+  Toast.show({
+    type: 'message',
+    text1: text,
+    props: { isError, action },
+    // The library lifts a toast above the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : undefined,
+    visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS
+  })
 }
 
 function ToastMessage ({ text, isError, action }) {

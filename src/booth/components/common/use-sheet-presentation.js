@@ -1,7 +1,7 @@
 // iOS presents one modal at a time and silently drops a second. So the latest open sheet waits until the one on
 // screen has left, and an earlier sheet that is still open returns after it.
 
-import { useEffect, useId, useSyncExternalStore } from 'react'
+import { useEffect, useId, useLayoutEffect, useSyncExternalStore } from 'react'
 
 const listeners = new Set()
 let openSheetIds = []
@@ -12,32 +12,46 @@ function subscribeToPresentation (listener) {
   return () => listeners.delete(listener)
 }
 
-function updatePresentation () {
-  presentedSheetId ??= openSheetIds.at(-1) ?? null
+function notifyListeners () {
   listeners.forEach((listener) => listener())
 }
 
+function canPresent (sheetId) {
+  return openSheetIds.at(-1) === sheetId && (presentedSheetId === null || presentedSheetId === sheetId)
+}
+
 function releasePresentation (sheetId) {
-  if (presentedSheetId === sheetId) presentedSheetId = null
-  updatePresentation()
+  if (presentedSheetId !== sheetId) return
+  presentedSheetId = null
+  notifyListeners()
 }
 
 /** Returns `{ isVisible, reportHidden }`. The sheet calls reportHidden once it has left the screen. */
 export function useSheetPresentation (isOpen) {
   const sheetId = useId()
+  const isVisible = useSyncExternalStore(subscribeToPresentation, () => canPresent(sheetId))
 
   useEffect(() => {
     if (!isOpen) return
     openSheetIds = [...openSheetIds, sheetId]
-    updatePresentation()
+    notifyListeners()
     return () => {
       openSheetIds = openSheetIds.filter((openSheetId) => openSheetId !== sheetId)
-      updatePresentation()
+      notifyListeners()
     }
   }, [isOpen, sheetId])
 
+  // Only a sheet that has rendered as visible takes the lock, since no other will ever call reportHidden.
+  useLayoutEffect(() => {
+    if (isVisible) presentedSheetId = sheetId
+  }, [isVisible, sheetId])
+
   useEffect(() => () => releasePresentation(sheetId), [sheetId])
 
-  const isVisible = useSyncExternalStore(subscribeToPresentation, () => presentedSheetId === sheetId && openSheetIds.at(-1) === sheetId)
-  return { isVisible, reportHidden: () => releasePresentation(sheetId) }
+  function reportHidden () {
+    // A sheet that was opened again while it closed keeps the lock.
+    if (!canPresent(sheetId)) releasePresentation(sheetId)
+  }
+
+  return { isVisible, reportHidden }
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { useLayout } from '#booth/hooks/use-layout.js'
-import { useHardwareBack, useScreen } from '#booth/hooks/use-screen.js'
 import { formatCount } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
@@ -19,12 +18,10 @@ import { useRecordView } from './use-record-view.js'
 /** title, actions and footer are the Screen's, outside selection mode. setId is given when records are those of a set. */
 export function RecordListScreen ({ records, setId, banners, emptyState, searchAccessory, title, actions, footer }) {
   const { t } = useTranslation()
-  const { isFocused } = useScreen()
   const hasCount = !useLayout().isCompact && records.length > 0
   const view = useRecordView(records)
-  const selection = useRecordSelection()
+  const selection = useRecordSelection({ records })
   const { selectedIds, endSelection } = selection
-  useHardwareBack(selectedIds && isFocused ? endSelection : null)
 
   const screenProps = selectedIds
     ? {

@@ -27,7 +27,7 @@ export function TextEntrySheet ({ label, hintText, schema, initialText = '', sub
   const submitForm = handleSubmit(saveText)
 
   return (
-    <Sheet onClose={onClose} onHidden={handleHidden} {...sheetProps}>
+    <Sheet isPending={isPending} onClose={onClose} onHidden={handleHidden} {...sheetProps}>
       <FormField control={control} name='text' label={label} hintText={hintText} autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
       <ErrorBanner error={error} />
       <Button label={submitLabel} variant='primary' size='large' isPending={isPending} onPress={submitForm} />

@@ -1,8 +1,14 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 
-/** selectedIds is a Set of record ids, or null while the list is not in selection mode. */
-export function useRecordSelection (initialIds = null) {
-  const [selectedIds, setSelectedIds] = useState(initialIds)
+/** selectedIds is a Set of ids of records, or null outside selection mode. A record that leaves records leaves it too. */
+export function useRecordSelection ({ records, initialIds = null }) {
+  const [checkedIds, setSelectedIds] = useState(initialIds)
+
+  const selectedIds = useMemo(() => {
+    if (!checkedIds) return null
+    const recordIds = new Set(records.map((record) => record.id))
+    return new Set([...checkedIds].filter((recordId) => recordIds.has(recordId)))
+  }, [checkedIds, records])
 
   const toggleRecord = useCallback((recordId) => setSelectedIds((previousIds) => {
     const nextIds = new Set(previousIds)

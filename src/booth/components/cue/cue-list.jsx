@@ -1,6 +1,6 @@
 // The waiting cues in order, and the sheets that act on one of them.
 
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
@@ -32,9 +32,13 @@ export function CueList ({ header }) {
   const expandedCueId = cues.some((cue) => cue.id === tappedCueId) ? tappedCueId : cues[0]?.id
   const closeSheet = () => setSheet({ ...sheet, name: null })
 
+  // The list reports only indexes, which shift when a cue leaves the queue during the drag.
+  const draggedCueRef = useRef(null)
+  const handleDragStart = useCallback((cue) => { draggedCueRef.current = cue }, [])
+
   const renderCue = useCallback(({ item: cue }) => (
-    <CueRow cue={cue} isExpanded={cue.id === expandedCueId} onExpand={setTappedCueId} onOpenSheet={setSheet} />
-  ), [expandedCueId])
+    <CueRow cue={cue} isExpanded={cue.id === expandedCueId} onExpand={setTappedCueId} onDragStart={handleDragStart} onOpenSheet={setSheet} />
+  ), [expandedCueId, handleDragStart])
 
   return (
     <>
@@ -47,7 +51,7 @@ export function CueList ({ header }) {
         contentContainerStyle={styles.content}
         ListHeaderComponent={<>{header}{cues.length > 0 && <QueueSummary cues={cues} />}</>}
         ListEmptyComponent={isLoaded ? <EmptyQueue /> : <SkeletonRows rowCount={4} />}
-        onReorder={({ from, to }) => dispatch(moveCue({ cue: cues[from], targetIndex: to }))}
+        onReorder={({ to }) => dispatch(moveCue({ cue: draggedCueRef.current, targetIndex: to }))}
       />
       {sheet.cue && (
         <>

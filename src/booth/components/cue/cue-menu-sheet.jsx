@@ -17,6 +17,8 @@ export function CueMenuSheet ({ cue, onMute, ...sheetProps }) {
   const isOwner = useSelector(selectIsOwner)
   const waitingCues = useSelector(selectWaitingCues)
   const cueIndex = waitingCues.findIndex(({ id }) => id === cue.id)
+  // The cue can be withdrawn, or played on another device, while its menu is open.
+  const canMoveDown = cueIndex !== -1 && cueIndex < waitingCues.length - 1
   const { guestId, nickname, recordId } = cue
 
   function moveToIndex (targetIndex) {
@@ -27,7 +29,7 @@ export function CueMenuSheet ({ cue, onMute, ...sheetProps }) {
   const items = [
     cueIndex > 0 && { label: t('cue.moveToTop'), icon: 'arrow-collapse-up', onPress: () => moveToIndex(0) },
     cueIndex > 1 && { label: t('cue.moveUp'), icon: 'arrow-up', onPress: () => moveToIndex(cueIndex - 1) },
-    cueIndex < waitingCues.length - 1 && { label: t('cue.moveDown'), icon: 'arrow-down', onPress: () => moveToIndex(cueIndex + 1) },
+    canMoveDown && { label: t('cue.moveDown'), icon: 'arrow-down', onPress: () => moveToIndex(cueIndex + 1) },
     isOwner && { label: t('cue.openRecord'), icon: 'album', onPress: () => navigate(generatePath(PATHS.record, { recordId })) },
     guestId && { label: t('cue.messageGuest', { nickname }), icon: 'message-outline', onPress: () => navigate(generatePath(PATHS.thread, { guestId })) },
     guestId && isOwner && { label: t('inbox.muteGuest', { nickname }), icon: 'account-cancel-outline', color: 'error', onPress: onMute }

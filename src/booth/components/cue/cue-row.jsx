@@ -56,7 +56,7 @@ function CueSummary ({ cue, isExpanded, onPress }) {
   )
 }
 
-export const CueRow = memo(function CueRow ({ cue, isExpanded, onExpand, onOpenSheet }) {
+export const CueRow = memo(function CueRow ({ cue, isExpanded, onExpand, onDragStart, onOpenSheet }) {
   const styles = useStyles()
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -73,7 +73,7 @@ export const CueRow = memo(function CueRow ({ cue, isExpanded, onExpand, onOpenS
         {!isExpanded && !isCompact && (
           <IconButton icon='play' label={t('cue.playTitle', { title: getCueTitle(cue) })} isOutlined isDisabled={isDisabled} onPress={handlePlay} />
         )}
-        <DragHandle isDisabled={isDisabled} />
+        <DragHandle isDisabled={isDisabled} onDragStart={() => onDragStart(cue)} />
       </View>
       <CueNote author={cue.guestId ? cue.nickname : t('cue.boothPick')} text={cue.note} />
       {Boolean(cue.reply) && <CueNote author={t('cue.replied')} text={cue.reply} />}

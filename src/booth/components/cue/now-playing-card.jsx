@@ -6,6 +6,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { CoverWithDisc } from '#booth/components/common/cover-with-disc.jsx'
 import { LiveLabel, LivePanel } from '#booth/components/common/live-panel.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { useLayout } from '#booth/hooks/use-layout.js'
 import { useNowMs } from '#booth/hooks/use-now-ms.js'
 import { selectIsOnline } from '#booth/store/connection.js'
@@ -40,6 +41,7 @@ export function NowPlayingCard ({ cue, bpmReadout }) {
   const { isCompact } = useLayout()
   const isOnline = useSelector(selectIsOnline)
   const heartCount = useLiveHeartCount(cue)
+  useAnnouncement(formatDetails([t('cue.nowPlaying'), getCueTitle(cue), cue.artist]))
 
   return (
     <LivePanel testID='now-playing' style={styles.panel}>

@@ -5,12 +5,16 @@ import { useNavigate } from 'react-router-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { PATHS } from '#booth/routes.js'
 import { selectBooth, selectIsOwner } from '#booth/store/account.js'
 import { selectSetById } from '#booth/store/crate.js'
 import { getQueueDurationMinutes } from '#shared/queue/wait-time.js'
 import { formatDetails } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
+
+// The first row covers any slop below the summary's padding, so the rest of the 44 points lies above the label.
+const SET_BUTTON_HIT_SLOP = { top: SPACE.xl, bottom: SPACE.xs, left: SPACE.lg, right: SPACE.lg }
 
 /** The waiting count, the queue's length in minutes, and what guests can pick from. */
 export function QueueSummary ({ cues }) {
@@ -19,14 +23,14 @@ export function QueueSummary ({ cues }) {
   const isOwner = useSelector(selectIsOwner)
   const { activeSetId } = useSelector(selectBooth)
   const openSet = useSelector((state) => selectSetById(state, activeSetId))
+  const summaryText = formatDetails([t('cue.waitingCount', { count: cues.length }), t('cue.aboutMinutes', { minutes: getQueueDurationMinutes(cues) })])
+  useAnnouncement(summaryText)
   const setLabel = <AppText variant='label' color='textMuted' numberOfLines={1}>{openSet?.name ?? t('cue.wholeCrate')}</AppText>
 
   return (
     <View style={styles.summary}>
-      <AppText variant='label' color='textMuted' aria-live='polite'>
-        {formatDetails([t('cue.waitingCount', { count: cues.length }), t('cue.aboutMinutes', { minutes: getQueueDurationMinutes(cues) })])}
-      </AppText>
-      {isOwner ? <Touchable hitSlop={14} style={styles.setButton} onPress={() => navigate(PATHS.sets)}>{setLabel}</Touchable> : setLabel}
+      <AppText variant='label' color='textMuted' aria-live='polite'>{summaryText}</AppText>
+      {isOwner ? <Touchable hitSlop={SET_BUTTON_HIT_SLOP} style={styles.setButton} onPress={() => navigate(PATHS.sets)}>{setLabel}</Touchable> : setLabel}
     </View>
   )
 }

@@ -28,7 +28,7 @@ export function FixItemSheet ({ importId, item, isOpen, onClose }) {
   const submitForm = handleSubmit(fixItem)
 
   return (
-    <Sheet isOpen={isOpen} title={t('imports.fix.title')} onClose={onClose} onHidden={handleHidden}>
+    <Sheet isOpen={isOpen} isPending={isPending} title={t('imports.fix.title')} onClose={onClose} onHidden={handleHidden}>
       <AppText variant='secondary' color='textMuted' numberOfLines={4}>
         {item.song ? t('imports.fix.songText', { name: formatItemName(item) }) : t('imports.fix.recordText')}
       </AppText>

@@ -10,12 +10,16 @@ import { useServices } from '#booth/hooks/use-services.js'
 import { PATHS } from '#booth/routes.js'
 import { screenOpened } from '#booth/store/navigation.js'
 
+import { ScreenScroll } from './screen.jsx'
+
 function CrashNotice ({ resetErrorBoundary }) {
   const { t } = useTranslation()
   return (
-    <EmptyState icon='disc-alert' title={t('device.crash.title')} text={t('device.crash.text')}>
-      <Button label={t('device.crash.goBack')} variant='primary' onPress={resetErrorBoundary} />
-    </EmptyState>
+    <ScreenScroll>
+      <EmptyState icon='disc-alert' title={t('device.crash.title')} text={t('device.crash.text')}>
+        <Button label={t('device.crash.goBack')} variant='primary' onPress={resetErrorBoundary} />
+      </EmptyState>
+    </ScreenScroll>
   )
 }
 

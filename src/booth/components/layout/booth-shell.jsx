@@ -12,6 +12,7 @@ import { useScanQueue } from '#booth/hooks/use-scan-queue.js'
 import { CueScreen } from '#booth/screens/cue/cue-screen.jsx'
 import { createStylesHook } from '#booth/theme/theme.js'
 
+import { BlockedNavigationSheet } from './blocked-navigation-sheet.jsx'
 import { ScreenStack } from './screen-stack.jsx'
 import { StoreRouter } from './store-router.jsx'
 import { RAIL_WIDTH, TabBar } from './tab-bar.jsx'
@@ -40,6 +41,7 @@ export function BoothShell () {
           <View style={styles.pane}><ScreenStack /></View>
         </View>
       </PaneWidthContext>
+      <BlockedNavigationSheet />
       <UpgradeSheet />
     </StoreRouter>
   )

@@ -8,12 +8,12 @@ import { useRoutes } from 'react-router-native'
 import { DiscardSheet } from '#booth/components/common/discard-sheet.jsx'
 import { NowPlayingStrip } from '#booth/components/cue/now-playing-strip.jsx'
 import { useLayout } from '#booth/hooks/use-layout.js'
-import { ScreenContext, useHardwareBack } from '#booth/hooks/use-screen.js'
+import { ScreenContext } from '#booth/hooks/use-screen.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { PATHS } from '#booth/routes.js'
 import { getScreenRoutes } from '#booth/screens/screen-routes.js'
 import { selectIsOwner } from '#booth/store/account.js'
-import { screenClosed, screenOpened, selectScreenEntries } from '#booth/store/navigation.js'
+import { dirtyStateChanged, screenClosed, screenOpened, selectIsScreenDirty, selectScreenEntries } from '#booth/store/navigation.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 
 import { TabBar } from './tab-bar.jsx'
@@ -30,21 +30,21 @@ const StackEntry = memo(function StackEntry ({ entry, isRoot, isFocused }) {
   const dispatch = useDispatch()
   const { StackItem } = useServices().adapters.screenStack
   const hasTabBar = !useLayout().hasTwoPanes && isRoot
-  const [isDirty, setIsDirty] = useState(false)
+  const isDirty = useSelector((state) => selectIsScreenDirty(state, entry.key))
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const isCueTab = entry.pathname === PATHS.cue
 
+  const setIsDirty = useCallback((value) => dispatch(dirtyStateChanged({ key: entry.key, isDirty: value })), [dispatch, entry.key])
   const closeScreen = useCallback(() => dispatch(screenClosed(entry.key)), [dispatch, entry.key])
   const goBack = useCallback(() => {
     if (isRoot) dispatch(screenOpened({ location: { pathname: PATHS.cue } }))
     else if (isDirty) setIsConfirmingDiscard(true)
     else closeScreen()
   }, [dispatch, isRoot, isDirty, closeScreen])
-  useHardwareBack(isFocused && !isCueTab ? goBack : null)
 
   const screen = useMemo(() => (
-    { isFocused, hasBottomInset: !hasTabBar, goBack: isRoot ? null : goBack, setIsDirty }
-  ), [isFocused, hasTabBar, isRoot, goBack])
+    { isFocused, isRoot, hasBottomInset: !hasTabBar, goBack: isCueTab ? null : goBack, closeScreen, setIsDirty }
+  ), [isFocused, isRoot, hasTabBar, isCueTab, goBack, closeScreen, setIsDirty])
 
   return (
     <StackItem screenId={entry.key} isFocused={isFocused} isDismissPrevented={isDirty} onDismiss={closeScreen} onDismissPrevented={goBack}>

@@ -1,33 +1,41 @@
 // The frame of a screen: a header, its content and an optional footer, clear of the system bars and the keyboard.
 
+import { createContext, useContext, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { View } from 'react-native'
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
-import { useScreen } from '#booth/hooks/use-screen.js'
+import { useHardwareBack, useScreen } from '#booth/hooks/use-screen.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 const MAX_CONTENT_WIDTH = 640
+// From the caret to below the field's hint or error.
+const FOCUSED_FIELD_MARGIN = 64
+
+const FooterHeightContext = createContext(0)
 
 /**
  * titleDetail follows the title in the muted color. actions sit at the header's right. footer stays above the
- * keyboard. onBack replaces the stack's back action.
+ * keyboard. onBack replaces the stack's back action, for the header's button and for Android's back.
  */
 export function Screen ({ title, titleDetail, actions, footer, onBack, children }) {
   const styles = useStyles()
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { goBack, hasBottomInset } = useScreen()
+  const { goBack, isRoot, hasBottomInset } = useScreen()
+  const [footerHeight, setFooterHeight] = useState(0)
   const handleBack = onBack ?? goBack
+  const hasBackButton = Boolean(onBack) || !isRoot
+  useHardwareBack(handleBack)
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: hasBottomInset ? insets.bottom : 0 }]}>
       <View style={styles.header}>
-        {handleBack && <IconButton icon='arrow-left' label={t('common.back')} style={styles.backButton} onPress={handleBack} />}
+        {hasBackButton && <IconButton icon='arrow-left' label={t('common.back')} style={styles.backButton} onPress={handleBack} />}
         <AppText variant='title' role='heading' numberOfLines={2} style={styles.fill}>
           {title}
           {Boolean(titleDetail) && <AppText variant='title' color='textMuted'>{` ${titleDetail}`}</AppText>}
@@ -35,21 +43,28 @@ export function Screen ({ title, titleDetail, actions, footer, onBack, children 
         {actions}
       </View>
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
-        <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={styles.fill}>{children}</View>
+        </FooterHeightContext>
+        {footer && <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   )
 }
 
-/** The scrolling, padded body of a screen that is not a list. header spans the full width above it. */
+/**
+ * The scrolling, padded body of a screen that is not a list. header spans the full width above it. It scrolls a
+ * focused field clear of the keyboard and the footer, which iOS does not do by itself.
+ */
 export function ScreenScroll ({ header, children }) {
   const styles = useStyles()
+  const bottomOffset = useContext(FooterHeightContext) + FOCUSED_FIELD_MARGIN
+
   return (
-    <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
+    <KeyboardAwareScrollView bottomOffset={bottomOffset} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
       {header}
       <View style={styles.body}>{children}</View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   )
 }
 

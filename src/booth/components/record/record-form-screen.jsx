@@ -3,20 +3,19 @@
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
+import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
 import { updateRecord } from '#booth/store/crate-edits.js'
 
 /** form is from useForm, and its schema outputs record fields. */
 export function RecordFormScreen ({ recordId, form: { control, handleSubmit }, title, onInvalid, children }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const { isDirty, dirtyFields } = useFormState({ control })
   useDiscardGuard(isDirty)
 
@@ -24,7 +23,7 @@ export function RecordFormScreen ({ recordId, form: { control, handleSubmit }, t
   const [saveRecord, { isPending, error }] = useAsyncAction(async (values) => {
     const fields = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]))
     if (isDirty) await dispatch(updateRecord({ recordId, fields }))
-    navigate(-1)
+    closeScreen()
   }, { hasInlineError: true })
 
   const saveButton = <Button label={t('common.save')} variant='primary' size='large' isPending={isPending} onPress={handleSubmit(saveRecord, onInvalid)} />

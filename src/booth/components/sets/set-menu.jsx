@@ -3,7 +3,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { ConfirmSheet } from '#booth/components/common/confirm-sheet.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
@@ -11,6 +10,7 @@ import { MenuSheet } from '#booth/components/common/menu-sheet.jsx'
 import { TextEntrySheet } from '#booth/components/crate/text-entry-sheet.jsx'
 import { useSheets } from '#booth/components/crate/use-sheets.js'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useScreen } from '#booth/hooks/use-screen.js'
 import { deleteSet, renameSet } from '#booth/store/crate-edits.js'
 import { selectOpenSetId } from '#booth/store/crate.js'
 import { setNameSchema } from '#shared/schemas/crate-edits.js'
@@ -20,12 +20,12 @@ import { SPACE } from '#shared/theme/tokens.js'
 export function SetMenu ({ set, startEdit }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const isOpenTonight = useSelector(selectOpenSetId) === set.id
   const { openSheet, getSheetProps } = useSheets()
 
   const [handleDelete] = useAsyncAction(() => {
-    navigate(-1)
+    closeScreen()
     return dispatch(deleteSet({ setId: set.id }))
   })
 

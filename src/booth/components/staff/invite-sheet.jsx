@@ -36,7 +36,7 @@ export function InviteSheet ({ isOpen, onClose, onInvited }) {
   })
 
   return (
-    <Sheet isOpen={isOpen} title={t('staff.invite')} onClose={onClose} onHidden={handleHidden}>
+    <Sheet isOpen={isOpen} isPending={isPending} title={t('staff.invite')} onClose={onClose} onHidden={handleHidden}>
       <EmailField control={form.control} hintText={t('staff.inviteHint')} autoComplete='off' autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
       <SubmitFooter label={t('staff.inviteAndShare')} error={error} isPending={isPending} onPress={submitForm} />
     </Sheet>

@@ -3,7 +3,7 @@
 import { Image } from 'expo-image'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native'
+import { PixelRatio, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
 import { useSelector } from 'react-redux'
 
@@ -22,6 +22,8 @@ import { StoryCard } from './story-card.jsx'
 
 const IMAGE_WIDTH_PX = 1080
 const PREVIEW_WIDTH_RATIO = 0.7
+// A 9:16 card this wide takes about half of the window's height, which leaves room for the header and the footer.
+const PREVIEW_WIDTH_TO_WINDOW_HEIGHT = 0.32
 const MAX_PREVIEW_WIDTH = 280
 const COVER_TIMEOUT_MS = 3000
 // Covers the screen's transition, and the frame in which cached covers are drawn.
@@ -40,7 +42,9 @@ export function StoryCardSharer ({ setList }) {
   const { t, i18n } = useTranslation()
   const { adapters, config } = useServices()
   const { name: boothName } = useSelector(selectBooth)
-  const previewWidth = Math.min(MAX_PREVIEW_WIDTH, useLayout().paneWidth * PREVIEW_WIDTH_RATIO)
+  const { paneWidth } = useLayout()
+  const { height: windowHeight } = useWindowDimensions()
+  const previewWidth = Math.min(MAX_PREVIEW_WIDTH, paneWidth * PREVIEW_WIDTH_RATIO, windowHeight * PREVIEW_WIDTH_TO_WINDOW_HEIGHT)
   const cardViewsRef = useRef([])
 
   const cards = getStoryCards(setList)

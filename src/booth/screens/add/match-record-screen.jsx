@@ -15,6 +15,7 @@ import { showToast } from '#booth/components/common/toast.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { RouteRecord } from '#booth/components/record/route-record.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useScreen } from '#booth/hooks/use-screen.js'
 import { PATHS } from '#booth/routes.js'
 import { updateRecord } from '#booth/store/crate-edits.js'
 import { SPACE } from '#shared/theme/tokens.js'
@@ -23,13 +24,14 @@ function RecordMatcher ({ record }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const recordId = record.id
   const [sheet, setSheet] = useState({ candidate: null, isOpen: false })
 
   const [applyMatch] = useAsyncAction(async (fields) => {
     await dispatch(updateRecord({ recordId, fields }))
     showToast({ text: t('add.match.updated') })
-    navigate(-1)
+    closeScreen()
   })
 
   return (

@@ -11,6 +11,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
+import { useScreen } from '#booth/hooks/use-screen.js'
 import { PATHS } from '#booth/routes.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { selectRecordById } from '#booth/store/crate.js'
@@ -28,14 +29,14 @@ function EarlierRecordRow ({ record }) {
 
 export function TypeInScreen () {
   const { t } = useTranslation()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const barcode = useSearchParams()[0].get('barcode')
   const [recordIds, setRecordIds] = useState([])
   const [latestRecord, ...earlierRecords] = useSelector((state) => recordIds.map((id) => selectRecordById(state, id)).filter(Boolean), shallowEqual)
 
   function handleAdded (recordId) {
     // With a barcode, the scanner opened this screen for one record, and lists it.
-    if (barcode) navigate(-1)
+    if (barcode) closeScreen()
     else setRecordIds((current) => [recordId, ...current].slice(0, MAX_LISTED_RECORD_COUNT))
   }
 

@@ -17,6 +17,7 @@ import { RecordGuestsSection } from '#booth/components/record/record-guests-sect
 import { RecordSummary } from '#booth/components/record/record-summary.jsx'
 import { RouteRecord } from '#booth/components/record/route-record.jsx'
 import { TracklistSection } from '#booth/components/record/tracklist-section.jsx'
+import { useScreen } from '#booth/hooks/use-screen.js'
 import { PATHS } from '#booth/routes.js'
 import { selectReadOnlyRecordIds } from '#booth/store/crate.js'
 import { upgradeOpened } from '#booth/store/upgrade.js'
@@ -25,6 +26,7 @@ function RecordDetail ({ record }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const isReadOnly = useSelector((state) => selectReadOnlyRecordIds(state).has(record.id))
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
@@ -57,7 +59,7 @@ function RecordDetail ({ record }) {
           <ListRow icon='trash-can-outline' label={t('crate.record.delete')} color='error' trailing={null} onPress={() => setIsConfirmingDeletion(true)} />
         </FramedSection>
       </ScreenScroll>
-      <DeleteRecordsSheet recordIds={[record.id]} isOpen={isConfirmingDeletion} onDelete={() => navigate(-1)} onClose={() => setIsConfirmingDeletion(false)} />
+      <DeleteRecordsSheet recordIds={[record.id]} isOpen={isConfirmingDeletion} onDelete={closeScreen} onClose={() => setIsConfirmingDeletion(false)} />
     </Screen>
   )
 }

@@ -10,7 +10,7 @@ import { LoadingState } from '#booth/components/common/live-list.jsx'
 import { FixItemSheet } from '#booth/components/imports/fix-item-sheet.jsx'
 import { ImportList } from '#booth/components/imports/import-list.jsx'
 import { ImportOverview } from '#booth/components/imports/import-overview.jsx'
-import { Screen } from '#booth/components/layout/screen.jsx'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useImport } from '#booth/hooks/use-imports.js'
 import { PATHS } from '#booth/routes.js'
 import { isItemInCrate } from '#shared/imports/import-status.js'
@@ -19,9 +19,11 @@ function MissingImport () {
   const { t } = useTranslation()
   const navigate = useNavigate()
   return (
-    <EmptyState icon='history' title={t('imports.missing.title')} text={t('imports.missing.text')}>
-      <Button label={t('imports.backToCrate')} onPress={() => navigate(PATHS.crate)} />
-    </EmptyState>
+    <ScreenScroll>
+      <EmptyState icon='history' title={t('imports.missing.title')} text={t('imports.missing.text')}>
+        <Button label={t('imports.backToCrate')} onPress={() => navigate(PATHS.crate)} />
+      </EmptyState>
+    </ScreenScroll>
   )
 }
 

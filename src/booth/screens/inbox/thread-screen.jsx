@@ -12,6 +12,7 @@ import { MessageComposer } from '#booth/components/inbox/message-composer.jsx'
 import { MuteButton } from '#booth/components/inbox/mute-button.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { useLiveDocument, useLiveQuery } from '#booth/hooks/use-live-data.js'
+import { useScreen } from '#booth/hooks/use-screen.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { useRecentTimeFormat } from '#booth/hooks/use-time-format.js'
 import { selectBoothId, selectIsOwner } from '#booth/store/account.js'
@@ -26,7 +27,8 @@ export function ThreadScreen () {
   const { guestId } = useParams()
   const boothId = useSelector(selectBoothId)
   const isOwner = useSelector(selectIsOwner)
-  const canMarkRead = useSelector((state) => selectIsOnline(state) && selectIsForeground(state))
+  const { isFocused } = useScreen()
+  const canMarkRead = useSelector((state) => isFocused && selectIsOnline(state) && selectIsForeground(state))
   const formatRecentTime = useRecentTimeFormat()
   const { data: guest } = useLiveDocument(getBoothPath(boothId, 'guests', guestId))
   const { data: latestMessages, error } = useLiveQuery(getMessagesQuery({ boothId, guestId }))

@@ -22,9 +22,11 @@ function LinerNotes () {
 
   if (records.length === 0) {
     return (
-      <EmptyState icon='chart-box-outline' title={t('notes.empty.title')} text={t('notes.empty.text')}>
-        <Button label={t('cue.empty.addRecords')} variant='primary' onPress={() => navigate(PATHS.crate)} />
-      </EmptyState>
+      <ScreenScroll>
+        <EmptyState icon='chart-box-outline' title={t('notes.empty.title')} text={t('notes.empty.text')}>
+          <Button label={t('cue.empty.addRecords')} variant='primary' onPress={() => navigate(PATHS.crate)} />
+        </EmptyState>
+      </ScreenScroll>
     )
   }
   return (

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getTimeZone } from 'react-native-localize'
 import { shallowEqual, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
@@ -10,7 +9,7 @@ import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { CheckRow, ListRow } from '#booth/components/common/list-row.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
+import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { selectBooth } from '#booth/store/account.js'
 import { scheduleSchema } from '#shared/schemas/schedule.js'
@@ -39,7 +38,7 @@ function ScheduleFields ({ schedule, timeZones, onChange }) {
 
 export function ScheduleScreen () {
   const { t } = useTranslation()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const { backend } = useServices()
   const booth = useSelector(selectBooth)
   const [isDaily, setIsDaily] = useState(Boolean(booth.schedule))
@@ -50,7 +49,7 @@ export function ScheduleScreen () {
 
   const [saveSchedule, { isPending, error }] = useAsyncAction(async () => {
     await backend.callFunction('setSchedule', { schedule })
-    navigate(-1)
+    closeScreen()
   }, { hasInlineError: true })
 
   const footer = (

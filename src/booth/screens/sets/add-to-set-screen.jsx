@@ -15,7 +15,7 @@ import { useRecordView } from '#booth/components/crate/use-record-view.js'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { RouteSet } from '#booth/components/sets/route-set.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
+import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
 import { PATHS } from '#booth/routes.js'
 import { addSetRecords } from '#booth/store/crate-edits.js'
 import { selectRecords } from '#booth/store/crate.js'
@@ -24,19 +24,20 @@ function RecordPicker ({ set }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const allRecords = useSelector(selectRecords)
   const records = useMemo(() => {
     const memberIds = new Set(set.recordIds)
     return allRecords.filter((record) => !memberIds.has(record.id))
   }, [allRecords, set.recordIds])
   const view = useRecordView(records)
-  const selection = useRecordSelection(new Set())
+  const selection = useRecordSelection({ records, initialIds: new Set() })
   const count = selection.selectedIds.size
   useDiscardGuard(count > 0)
 
   const [addSelection, { isPending }] = useAsyncAction(async () => {
     await dispatch(addSetRecords({ setId: set.id, recordIds: [...selection.selectedIds] }))
-    navigate(-1)
+    closeScreen()
   })
 
   if (records.length === 0) {

@@ -3,7 +3,6 @@
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { FormField } from '#booth/components/common/form-field.jsx'
 import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
@@ -12,9 +11,8 @@ import { ProFooter } from '#booth/components/plan/pro-footer.jsx'
 import { AccentSwatches } from '#booth/components/settings/accent-swatches.jsx'
 import { GuestPagePreview } from '#booth/components/settings/guest-page-preview.jsx'
 import { useFormSubmit } from '#booth/hooks/use-form-submit.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
+import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
 import { useServices } from '#booth/hooks/use-services.js'
-import { PATHS } from '#booth/routes.js'
 import { selectBooth } from '#booth/store/account.js'
 import { isProBooth } from '#shared/plans/plans.js'
 import { accentColorSchema, setAccentColorSchema } from '#shared/schemas/booth.js'
@@ -22,7 +20,7 @@ import { DEFAULT_ACCENT_COLOR } from '#shared/theme/tokens.js'
 
 export function AccentColorScreen () {
   const { t } = useTranslation()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const { backend } = useServices()
   const booth = useSelector(selectBooth)
   const { form, submitForm, isPending, error } = useFormSubmit({
@@ -30,7 +28,7 @@ export function AccentColorScreen () {
     defaultValues: { accentColor: booth.accentColor },
     async onSubmit (input) {
       await backend.callFunction('setAccentColor', input)
-      navigate(PATHS.settings)
+      closeScreen()
     }
   })
   const colorText = useWatch({ control: form.control, name: 'accentColor' })

@@ -2,7 +2,6 @@
 
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 import { z } from 'zod'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
@@ -12,9 +11,8 @@ import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { ProFooter } from '#booth/components/plan/pro-footer.jsx'
 import { GuestPagePreview } from '#booth/components/settings/guest-page-preview.jsx'
 import { useFormSubmit } from '#booth/hooks/use-form-submit.js'
-import { useDiscardGuard } from '#booth/hooks/use-screen.js'
+import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
 import { useServices } from '#booth/hooks/use-services.js'
-import { PATHS } from '#booth/routes.js'
 import { selectBooth } from '#booth/store/account.js'
 import { getActiveBranding, isProBooth } from '#shared/plans/plans.js'
 import { setTipUrlSchema } from '#shared/schemas/booth.js'
@@ -23,7 +21,7 @@ const tipFormSchema = z.preprocess(({ tipUrl }) => ({ tipUrl: tipUrl.trim() || n
 
 export function TipLinkScreen () {
   const { t } = useTranslation()
-  const navigate = useNavigate()
+  const { closeScreen } = useScreen()
   const { backend } = useServices()
   const booth = useSelector(selectBooth)
   const { form, submitForm, isPending, error } = useFormSubmit({
@@ -31,7 +29,7 @@ export function TipLinkScreen () {
     defaultValues: { tipUrl: booth.tipUrl ?? '' },
     async onSubmit (input) {
       await backend.callFunction('setTipUrl', input)
-      navigate(PATHS.settings)
+      closeScreen()
     }
   })
   useDiscardGuard(form.formState.isDirty)

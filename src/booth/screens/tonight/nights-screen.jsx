@@ -8,7 +8,7 @@ import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { LiveList } from '#booth/components/common/live-list.jsx'
 import { TextRow } from '#booth/components/common/text-row.jsx'
 import { HeartCount } from '#booth/components/cue/heart-count.jsx'
-import { Screen } from '#booth/components/layout/screen.jsx'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useLiveDocument } from '#booth/hooks/use-live-data.js'
 import { usePagedQuery } from '#booth/hooks/use-paged-query.js'
 import { PATHS } from '#booth/routes.js'
@@ -34,13 +34,12 @@ function NightRow ({ session }) {
 
 function FullHistory ({ booth }) {
   const { t } = useTranslation()
-  const { data: sessions, ...listProps } = usePagedQuery(getSessionsQuery(booth.id))
+  const sessionsQuery = usePagedQuery(getSessionsQuery(booth.id), { isListed: (session) => session.summary?.playedCount > 0 })
   return (
     <LiveList
-      data={sessions?.filter((session) => session.summary?.playedCount > 0)}
       renderItem={({ item }) => <NightRow session={item} />}
       emptyState={<EmptyState icon='history' title={t('tonight.history.emptyTitle')} text={t('tonight.history.emptyText')} />}
-      {...listProps}
+      {...sessionsQuery}
     />
   )
 }
@@ -50,12 +49,11 @@ function FreeHistory ({ booth }) {
   const dispatch = useDispatch()
   const { data: session } = useLiveDocument(booth.lastPlayedSessionId && getBoothPath(booth.id, 'sessions', booth.lastPlayedSessionId))
   return (
-    <>
-      {session?.summary && <NightRow session={session} />}
+    <ScreenScroll header={session?.summary && <NightRow session={session} />}>
       <EmptyState icon='history' title={t('tonight.history.lockedTitle')} text={t('tonight.history.lockedText')}>
         <Button label={t('common.seePro')} variant='primary' onPress={() => dispatch(upgradeOpened('history'))} />
       </EmptyState>
-    </>
+    </ScreenScroll>
   )
 }
 

@@ -3,7 +3,7 @@ import { useParams } from 'react-router-native'
 
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { LoadingState } from '#booth/components/common/live-list.jsx'
-import { Screen } from '#booth/components/layout/screen.jsx'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { StoryCardSharer } from '#booth/components/tonight/story-card-sharer.jsx'
 import { useSessionCues } from '#booth/hooks/use-session-cues.js'
 import { getSetList } from '#shared/set-list/set-list.js'
@@ -16,7 +16,7 @@ export function ShareCardScreen () {
 
   return (
     <Screen title={t('tonight.shareCard')}>
-      {cues ? <EmptyState icon='weather-night' title={t('tonight.empty.title')} text={t('tonight.empty.text')} /> : <LoadingState error={error} />}
+      {cues ? <ScreenScroll><EmptyState icon='weather-night' title={t('tonight.empty.title')} text={t('tonight.empty.text')} /></ScreenScroll> : <LoadingState error={error} />}
     </Screen>
   )
 }

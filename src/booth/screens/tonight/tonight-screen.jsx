@@ -25,7 +25,9 @@ export function TonightScreen () {
   const { activeSessionId, lastPlayedSessionId } = useSelector(selectBooth)
   const isOwner = useSelector(selectIsOwner)
   const isOnline = useSelector(selectIsOnline)
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false)
+  const [endingSessionId, setEndingSessionId] = useState(null)
+  // The confirmation closes when the schedule or another device ends its session first.
+  const isConfirmingEnd = Boolean(endingSessionId) && endingSessionId === activeSessionId
   const sessionId = activeSessionId ?? lastPlayedSessionId
   const { data: cues, error } = useSessionCues(sessionId)
 
@@ -39,7 +41,7 @@ export function TonightScreen () {
     <ButtonRow>
       {isOwner && <Button label={t('tonight.history.title')} icon='history' size='small' style={styles.action} onPress={() => navigate(PATHS.nights)} />}
       {Boolean(activeSessionId) && (
-        <Button label={t('tonight.end.action')} icon='power' size='small' isDisabled={!isOnline} style={styles.action} onPress={() => setIsConfirmingEnd(true)} />
+        <Button label={t('tonight.end.action')} icon='power' size='small' isDisabled={!isOnline} style={styles.action} onPress={() => setEndingSessionId(activeSessionId)} />
       )}
     </ButtonRow>
   )
@@ -47,7 +49,7 @@ export function TonightScreen () {
   return (
     <Screen title={t('tonight.title')} actions={Boolean(sessionId) && <ShareCardButton sessionId={sessionId} cues={cues} />}>
       {cues ? <SetList cues={cues} caption={caption} emptyState={emptyState} actions={sessionActions} /> : <LoadingState error={error} />}
-      <EndNightSheets sessionId={activeSessionId} isConfirming={isConfirmingEnd} onClose={() => setIsConfirmingEnd(false)} />
+      <EndNightSheets sessionId={activeSessionId} isConfirming={isConfirmingEnd} onClose={() => setEndingSessionId(null)} />
     </Screen>
   )
 }
