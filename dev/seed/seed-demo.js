@@ -19,11 +19,13 @@ async function seedBooth ({ backend, albums, ...boothOptions }) {
 }
 
 function formatInstructions ({ ports, qrSlug }) {
+  const guestUrl = getGuestUrl({ guestBaseUrl: `http://${host}:${ports.guest}`, qrSlug })
   return `
 Cueslip is running.
 
   Booth app    http://${host}:${ports.metro}/preview.html
-  Guest page   ${getGuestUrl({ guestBaseUrl: `http://${host}:${ports.guest}`, qrSlug })}
+  Guest page   ${guestUrl}
+  TV display   ${guestUrl}/display
 
 Test logins, all with the password ${TEST_PASSWORD}
 
