@@ -1,6 +1,6 @@
 // The documents that a session uses, and the transaction that changes them.
 
-import { getBoothPath, getPlaybackPath, getQueueEntriesPath } from '#shared/documents/paths.js'
+import { getAllTimeAggregatePath, getBoothPath, getPlaybackPath, getQueueEntriesPath } from '#shared/documents/paths.js'
 
 // Ten simultaneous cues from one guest can use all 5 attempts of the SDK's default.
 const TRANSACTION_OPTIONS = { maxAttempts: 8 }
@@ -19,7 +19,7 @@ export function getBoothRefs ({ context, boothId }) {
     recordStats: booth.collection('recordStats'),
     sets: booth.collection('sets'),
     playback: firestore.doc(getPlaybackPath(boothId)),
-    allTimeAggregate: booth.collection('aggregates').doc('allTime'),
+    allTimeAggregate: firestore.doc(getAllTimeAggregatePath(boothId)),
     heartCountThrottle: booth.collection('rateLimits').doc('heartCount'),
     getHearts: (cueId) => firestore.collection(getBoothPath(boothId, 'cues', cueId, 'hearts')),
     getQueueEntry: ({ sessionId, recordId }) => firestore.collection(getQueueEntriesPath({ boothId, sessionId })).doc(recordId),
