@@ -16,7 +16,7 @@ export const TYPE_IN_ALBUM = { artist: 'Miles Davis', title: 'Kind of Blue' }
 
 /** Looks up about 60 albums, across all of the catalog's genres, and returns their record fields. */
 export function fetchDemoAlbums (context) {
-  const albums = CATALOG_ALBUMS.filter((album, index) => album.title !== TYPE_IN_ALBUM.title && index % 6 !== 5)
+  const albums = CATALOG_ALBUMS.filter((album, index) => album.title !== TYPE_IN_ALBUM.title && index % 6 !== 4)
   const limitConcurrency = pLimit(LOOKUP_CONCURRENCY)
   return Promise.all(albums.map(({ artist, title, year, genre, bpm, aliases }, index) => limitConcurrency(async () => {
     const match = await findAlbum({ context, booth: { language: 'en' }, query: { artist, title } })

@@ -1,10 +1,10 @@
-// A Map from each id, record key and barcode of the stored records to the records that have it.
+// A Map from each id, record key, barcode and provider id of the stored records to the records that have it.
 
 import { fetchDocuments, fetchQueryDocuments } from '#functions/common/documents.js'
 import { getBatches } from '#shared/crate/batches.js'
-import { getDuplicateRecord } from '#shared/crate/duplicates.js'
+import { getDuplicateRecord, PROVIDER_ID_FIELDS } from '#shared/crate/duplicates.js'
 
-const QUERIED_FIELDS = ['barcode', 'recordKey']
+const QUERIED_FIELDS = ['barcode', 'recordKey', ...PROVIDER_ID_FIELDS]
 const MAX_IN_FILTER_VALUE_COUNT = 30
 // Above this count, one scan of the projection is faster than a query for every 30 values.
 const MAX_QUERIED_RECORD_COUNT = 300

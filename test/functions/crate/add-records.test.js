@@ -134,3 +134,13 @@ test('addRecords finds duplicates of stored records and of an earlier batch in a
 
   expect(results.slice(500)).toEqual([{ recordId: firstBatch[0].recordId, status: 'duplicate' }, { recordId: recordIds[0], status: 'duplicate' }])
 })
+
+test.each([
+  { appleAlbumId: '1440' }, { deezerAlbumId: 302 }, { discogsId: 1068 }
+])('an album in another script is a duplicate by %o', async (providerIds) => {
+  const { boothId, recordIds } = await createTestBooth({ records: [{ artist: '竹内まりや', title: 'Variety', ...providerIds }] })
+
+  const results = await addRecords({ context, boothId, records: [createNewRecord({ artist: 'Mariya Takeuchi', title: 'Variety', ...providerIds })] })
+
+  expect(results).toEqual([{ recordId: recordIds[0], status: 'duplicate' }])
+})
