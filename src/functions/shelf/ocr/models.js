@@ -14,7 +14,8 @@ const MODEL_PATHS = {
 }
 
 const ERROR_LOG_LEVEL = 3
-const SESSION_OPTIONS = { enableCpuMemArena: true, logSeverityLevel: ERROR_LOG_LEVEL }
+// Optimizing these graphs takes longer than it saves on one photo.
+const SESSION_OPTIONS = { graphOptimizationLevel: 'disabled', enableCpuMemArena: true, logSeverityLevel: ERROR_LOG_LEVEL }
 
 // Idle inference threads spin, which costs more CPU time than they save.
 env.wasm.numThreads = 1

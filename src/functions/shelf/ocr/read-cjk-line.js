@@ -11,6 +11,8 @@ import { extractInk } from './extract-ink.js'
 import { turnGlyphsUpright } from './upright-glyphs.js'
 
 const INPUT_HEIGHT = 56
+// Tesseract's time is proportional to the width of the line.
+const SQUEEZE_RATIO = 0.85
 const SHARPEN_OPTIONS = { sigma: 2.5, m1: 1, m2: 1, y2: 100, y3: 100 }
 // A reading with this score ends the search. Kana that are upside down still look like kana, so Japanese needs more.
 const SURE_SCORES = { kor: 0.58, jpn: 0.7 }
@@ -46,7 +48,7 @@ export function createCjkReader () {
 
   async function readLayout ({ layout: { box, ink }, language }) {
     workers[language] ??= await startWorker(language)
-    const png = await openBitmap(ink).sharpen(SHARPEN_OPTIONS).png().toBuffer()
+    const png = await openBitmap(ink).resize(Math.round(ink.width * SQUEEZE_RATIO), ink.height, { fit: 'fill' }).sharpen(SHARPEN_OPTIONS).png().toBuffer()
     const { data } = await workers[language].recognize(png)
     const characterCount = data.text.match(SCRIPT_PATTERNS[language])?.length ?? 0
     const expectedCount = Math.max(MIN_CHARACTERS_PER_THICKNESS * getAspectRatio(box), data.text.match(/[\p{L}\p{N}]/gu)?.length ?? 0)
