@@ -35,9 +35,13 @@ export function getHangulInitials (text) {
   return text.replace(VOWELS_AND_FINALS_PATTERN, '')
 }
 
+export function hasHangulInitials (word) {
+  return ADJACENT_INITIALS_PATTERN.test(word)
+}
+
 /** Returns what else word can mean while it is typed: 유쟇 is 유재ㅎ, and 유ㅈㅎ is the initials ㅇㅈㅎ. */
 export function getHangulAlternatives (word) {
-  if (ADJACENT_INITIALS_PATTERN.test(word)) return [getHangulInitials(word)]
+  if (hasHangulInitials(word)) return [getHangulInitials(word)]
   const finalIndex = FINALS.indexOf(word.slice(-1))
   return finalIndex === -1 ? [] : [word.slice(0, -1) + INITIALS[finalIndex]]
 }

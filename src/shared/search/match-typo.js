@@ -1,5 +1,7 @@
 // Matches a term with one typo: a letter or syllable that is wrong, missing, extra, or swapped with the next.
 
+import { hasHangulInitials } from './hangul.js'
+
 const ROMAJI_SYLLABLE = '[B-DF-HJ-NP-TV-Z]{0,3}[AEIOU]'
 const HANGUL_SYLLABLE = '[ㄱ-ㅎ][\\u1160-\\u11ff]*'
 
@@ -55,6 +57,8 @@ function createProbes ({ spelling: { text, mustStartWord }, unit: { wildcard, mi
 
 // A typo in kana or Hangul changes a whole syllable. In Latin letters, or in a word of two syllables, it is one letter.
 function createSpellingProbes (spelling) {
+  // Initials are already a loose match; with a typo they match almost anything.
+  if (hasHangulInitials(spelling.text)) return []
   const syllableProbes = spelling.isAlternative ? [] : createProbes({ spelling, unit: SYLLABLE_UNIT })
   return syllableProbes.length > 0 ? syllableProbes : createProbes({ spelling, unit: LETTER_UNIT })
 }

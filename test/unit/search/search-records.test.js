@@ -79,6 +79,10 @@ test.each(['kolltrene', 'mlies dvais'])('the two typos of "%s" are not forgiven'
   expect(searchTitles(query)).toEqual([])
 })
 
+test('a typo is not forgiven in Hangul initials', () => {
+  expect(searchTitles('ㅇㅈㅋ')).toEqual([])
+})
+
 test('a record must match every word', () => {
   expect(searchTitles('davis parklife')).toEqual([])
 })
