@@ -2,10 +2,10 @@
 
 import FFT from 'fft.js'
 
-// At least twice the longest envelope, so that the transform does not wrap around.
-const TRANSFORM_SIZE = 2048
+// An envelope has 600 frames, so lags up to 424 do not wrap around. tempo-comb.js reads none longer.
+const TRANSFORM_SIZE = 1024
 // A quarter of a second on either side.
-const MEAN_RADIUS_FRAME_COUNT = 22
+const MEAN_RADIUS_FRAME_COUNT = 19
 
 const fft = new FFT(TRANSFORM_SIZE)
 const spectrum = fft.createComplexArray()

@@ -6,13 +6,13 @@ export const ANALYSIS_SAMPLE_RATE = 11_025
 
 const WINDOW_SEC = 8
 const FRAME_SIZE = 512
-const HOP_SIZE = 128
+const FRAMES_PER_SECOND = 75
 const MIN_FREQUENCY_HZ = 40
 const MAX_FREQUENCY_HZ = 5400
 const REGISTER_COUNT = 4
 const BANDS_PER_REGISTER = 8
 const BAND_COUNT = REGISTER_COUNT * BANDS_PER_REGISTER
-// Adjacent frames overlap by three quarters, so a rise is measured across two hops.
+// Adjacent frames mostly overlap, so a rise is measured across two hops.
 const FLUX_LAG_FRAME_COUNT = 2
 
 const HANN_WINDOW = Array.from({ length: FRAME_SIZE }, (_, index) => 0.5 - 0.5 * Math.cos(2 * Math.PI * index / FRAME_SIZE))
@@ -50,7 +50,8 @@ function getRegisterFlux ({ levels, earlierLevels, registerIndex }) {
 /** Returns `{ frameRate, addSamples, getEnvelopes }`. It holds one frame of audio and the last 8 s of envelopes. */
 export function createOnsetDetector ({ sampleRate }) {
   const decimationFactor = Math.max(1, Math.round(sampleRate / ANALYSIS_SAMPLE_RATE))
-  const frameRate = sampleRate / decimationFactor / HOP_SIZE
+  const hopSize = Math.round(sampleRate / decimationFactor / FRAMES_PER_SECOND)
+  const frameRate = sampleRate / decimationFactor / hopSize
   const bandEdges = getBandEdges(sampleRate / decimationFactor)
   const fft = new FFT(FRAME_SIZE)
   const spectrum = fft.createComplexArray()
@@ -86,8 +87,8 @@ export function createOnsetDetector ({ sampleRate }) {
 
       if (frameLength < FRAME_SIZE) continue
       analyzeFrame()
-      frame.copyWithin(0, HOP_SIZE)
-      frameLength -= HOP_SIZE
+      frame.copyWithin(0, hopSize)
+      frameLength -= hopSize
     }
   }
 
