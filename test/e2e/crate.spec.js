@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test'
 
+import { expectVisibleText, getButton } from '#test/e2e/support/booth-page.js'
 import { fetchBoothCollection, fetchBoothDocument } from '#test/support/backend.js'
 import { createTestBooth } from '#test/support/booths.js'
 import { createPlainImage } from '#test/support/images.js'
 
-import { createCatalogBooth, expectVisibleText, getButton } from './support/crate.js'
+import { createCatalogBooth } from './support/crate.js'
 import { openBooth, openBoothPath, PREVIEW_URL, test } from './support/pages.js'
 
 async function openOnlyRecord (page) {

@@ -8,32 +8,32 @@ import { openBooth, PREVIEW_URL, test } from '#test/e2e/support/pages.js'
 import { backend, context } from '#test/support/backend.js'
 import { createTestBooth } from '#test/support/booths.js'
 
-import { captureWhenVisible } from './capture-when-visible.js'
+import { captureState } from './capture-state.js'
 
 test('welcome, sign-in and password reset', async ({ page }) => {
   await page.goto(PREVIEW_URL)
-  await captureWhenVisible({ page, name: 'account-welcome', text: 'You drop the needle' })
+  await captureState({ page, name: 'account-welcome', expectedText: 'You drop the needle' })
 
   await page.getByRole('button', { name: 'Sign in' }).click()
   await fillCredentials({ page, ...createCredentials() })
   await page.getByRole('button', { name: 'Sign in' }).click()
-  await captureWhenVisible({ page, name: 'account-sign-in-error', text: 'don’t match' })
+  await captureState({ page, name: 'account-sign-in-error', expectedText: 'don’t match' })
 
   await page.getByRole('button', { name: 'Forgot your password?' }).click()
-  await captureWhenVisible({ page, name: 'account-reset', text: 'We’ll email you' })
+  await captureState({ page, name: 'account-reset', expectedText: 'We’ll email you' })
 
   await page.getByRole('button', { name: 'Send link' }).click()
-  await captureWhenVisible({ page, name: 'account-reset-sent', text: 'Check your inbox' })
+  await captureState({ page, name: 'account-reset-sent', expectedText: 'Check your inbox' })
 })
 
 test('create booth', async ({ page }) => {
   await page.goto(PREVIEW_URL)
   await page.getByRole('button', { name: 'Create a booth' }).click()
-  await captureWhenVisible({ page, name: 'account-create', text: 'Booth type' })
+  await captureState({ page, name: 'account-create', expectedText: 'Booth type' })
 
   await fillCredentials({ page, email: 'mina', password: 'short' })
   await page.getByRole('button', { name: 'Create booth' }).click()
-  await captureWhenVisible({ page, name: 'account-create-invalid', text: 'Check this email address.' })
+  await captureState({ page, name: 'account-create-invalid', expectedText: 'Check this email address.' })
 })
 
 test('joining as staff', async ({ page }) => {
@@ -43,19 +43,19 @@ test('joining as staff', async ({ page }) => {
   await page.getByRole('button', { name: 'Join as staff' }).click()
   await fillCredentials({ page, ...credentials, email: ownerClient.email })
   await page.getByRole('button', { name: 'Create account' }).click()
-  await captureWhenVisible({ page, name: 'account-join-email-in-use', text: 'An account belongs to one booth.' })
+  await captureState({ page, name: 'account-join-email-in-use', expectedText: 'An account belongs to one booth.' })
 
   await fillCredentials({ page, ...credentials })
   await page.getByRole('button', { name: 'Create account' }).click()
-  await captureWhenVisible({ page, name: 'account-verify-email', text: 'open the verification link' })
+  await captureState({ page, name: 'account-verify-email', expectedText: 'open the verification link' })
 
   await fetch(await fetchEmailLink({ email: credentials.email, requestType: 'VERIFY_EMAIL' }))
   await page.getByRole('button', { name: 'I’ve verified it' }).click()
-  await captureWhenVisible({ page, name: 'account-no-invite', text: 'No invite yet' })
+  await captureState({ page, name: 'account-no-invite', expectedText: 'No invite yet' })
 
   await ownerClient.inviteStaff({ inviteId: 'invite-1', email: credentials.email })
   await page.getByRole('button', { name: 'Check again' }).click()
-  await captureWhenVisible({ page, name: 'account-invited', text: 'You’re invited' })
+  await captureState({ page, name: 'account-invited', expectedText: 'You’re invited' })
 })
 
 test('staff who lose access', async ({ page }) => {
@@ -64,13 +64,13 @@ test('staff who lose access', async ({ page }) => {
   await openBooth({ page, account: staffClient })
 
   await expireLocalEntitlement({ context, boothId })
-  await captureWhenVisible({ page, name: 'account-suspended', text: 'Staff access is paused' })
+  await captureState({ page, name: 'account-suspended', expectedText: 'Staff access is paused' })
 
   await ownerClient.removeStaff({ inviteId: staffClient.inviteId })
-  await captureWhenVisible({ page, name: 'account-removed', text: 'Staff access ended' })
+  await captureState({ page, name: 'account-removed', expectedText: 'Staff access ended' })
 
   await page.getByRole('button', { name: 'Delete account' }).click()
-  await captureWhenVisible({ page, name: 'account-delete', text: 'This deletes your account' })
+  await captureState({ page, name: 'account-delete', expectedText: 'This deletes your account' })
 })
 
 test('a booth that is being deleted', async ({ page }) => {
@@ -79,7 +79,7 @@ test('a booth that is being deleted', async ({ page }) => {
 
   await context.firestore.doc(getBoothPath(boothId)).delete()
 
-  await captureWhenVisible({ page, name: 'account-deleting', text: 'Deleting your booth' })
+  await captureState({ page, name: 'account-deleting', expectedText: 'Deleting your booth' })
 })
 
 test('opening with no connection and nothing cached', async ({ page }) => {
@@ -89,5 +89,5 @@ test('opening with no connection and nothing cached', async ({ page }) => {
 
   await page.evaluate((credentials) => globalThis.cueslipPreview.signIn(credentials), { email, password })
 
-  await captureWhenVisible({ page, name: 'account-offline', text: 'Waiting for a connection' })
+  await captureState({ page, name: 'account-offline', expectedText: 'Waiting for a connection' })
 })

@@ -1,7 +1,8 @@
-import { createCatalogBooth, getButton } from '#test/e2e/support/crate.js'
+import { getButton } from '#test/e2e/support/booth-page.js'
+import { createCatalogBooth } from '#test/e2e/support/crate.js'
 import { openBooth, openBoothPath, test } from '#test/e2e/support/pages.js'
 
-import { captureState } from './crate-capture.js'
+import { captureState } from './capture-state.js'
 
 const LONG_RECORD = {
   artist: 'The Presidents of the United States of America featuring the London Philharmonic Orchestra',

@@ -1,10 +1,11 @@
 import { expireLocalEntitlement } from '#dev/functions/local-entitlement.js'
-import { createCatalogBooth, getButton, setHasNetwork } from '#test/e2e/support/crate.js'
+import { getButton, setHasNetwork } from '#test/e2e/support/booth-page.js'
+import { createCatalogBooth } from '#test/e2e/support/crate.js'
 import { openBooth, test } from '#test/e2e/support/pages.js'
 import { context } from '#test/support/backend.js'
 import { createTestSet } from '#test/support/sets.js'
 
-import { captureState } from './crate-capture.js'
+import { captureState } from './capture-state.js'
 
 const SET_NAMES = ['Late Jazz', 'シティポップ', '비 오는 일요일', 'Slow records for the last hour before the first train leaves']
 

@@ -4,13 +4,14 @@ import { expect } from '@playwright/test'
 
 import { syncFailed } from '#booth/store/crate.js'
 import { expireLocalEntitlement } from '#dev/functions/local-entitlement.js'
-import { createCatalogBooth, expectVisibleText, getButton, setHasNetwork } from '#test/e2e/support/crate.js'
+import { expectVisibleText, getButton, setHasNetwork } from '#test/e2e/support/booth-page.js'
+import { createCatalogBooth } from '#test/e2e/support/crate.js'
 import { openBooth, openBoothPath, test } from '#test/e2e/support/pages.js'
 import { context } from '#test/support/backend.js'
 import { createTestBooth } from '#test/support/booths.js'
 
+import { captureState } from './capture-state.js'
 import { captureBoothScreen } from './capture.js'
-import { captureState } from './crate-capture.js'
 
 test('a crate that has not loaded', async ({ page }) => {
   const { ownerClient } = await createTestBooth()

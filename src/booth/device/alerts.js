@@ -2,6 +2,7 @@
 // the same path, so a burst of cues is one notification, and so is each guest's thread.
 
 import { PATHS } from '#booth/routes.js'
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatDetails } from '#shared/text/format.js'
 
 /** cues and previousCues hold the whole session, so a cue that Undo returns to the queue is not new. */
@@ -10,7 +11,7 @@ export function getCueAlerts ({ t, items: cues, previousItems: previousCues }) {
   const newCues = cues.filter((cue) => !previousIds.has(cue.id) && cue.guestId && cue.status === 'waiting')
   return newCues.slice(-1).map((cue) => ({
     title: t('device.alerts.newCue', { nickname: cue.nickname }),
-    body: formatDetails([cue.trackTitle ?? cue.title, cue.artist]),
+    body: formatDetails([getCueTitle(cue), cue.artist]),
     path: PATHS.cue
   }))
 }

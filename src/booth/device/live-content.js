@@ -3,6 +3,7 @@
 
 import escapeHtml from 'escape-html'
 
+import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatClockTime, formatDetails } from '#shared/text/format.js'
 
 // ActivityKit refuses more than 4 KB of content. A code point is at most 4 bytes, where a grapheme has no such bound.
@@ -14,8 +15,8 @@ function truncateCodePoints (text) {
 
 export function getLiveContent ({ t, colors, boothName, playingCue, waitingCount, isOnline, updatedAtMs }) {
   return {
-    heading: playingCue ? t('device.live.nowPlaying') : truncateCodePoints(boothName),
-    title: playingCue ? truncateCodePoints(playingCue.trackTitle ?? playingCue.title) : t('device.live.nothingPlaying'),
+    heading: playingCue ? t('cue.nowPlaying') : truncateCodePoints(boothName),
+    title: playingCue ? truncateCodePoints(getCueTitle(playingCue)) : t('cue.nothingPlaying'),
     artist: truncateCodePoints(playingCue?.artist ?? ''),
     waitingCount,
     waitingLabel: t('device.live.waiting'),

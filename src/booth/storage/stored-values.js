@@ -1,6 +1,6 @@
 // Versioned JSON values in the phone's key-value storage.
 
-export const STORAGE_SCHEMA_VERSION = 1
+const STORAGE_SCHEMA_VERSION = 1
 
 /** Keys of one booth share a prefix, so another account on this phone never loads them and sign-out can remove them. */
 export function getBoothStorageKey ({ boothId, name }) {

@@ -1,12 +1,12 @@
 // One-time requests of the account screens, as RTK Query hooks.
 
-import { liveDataApi } from './live-data.js'
+import { getQueryResult, liveDataApi } from './live-data.js'
 
 /** The result is dropped with its last subscriber, since it depends on who is signed in. */
 function defineRequestEndpoint (build, fetchData) {
   return build.query({
     keepUnusedDataFor: 0,
-    queryFn: (argument, { extra: services }) => fetchData(services).then((data) => ({ data }), (error) => ({ error }))
+    queryFn: (argument, { extra: services }) => getQueryResult(fetchData(services))
   })
 }
 

@@ -4,17 +4,9 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { getDuplicateRecord } from '#shared/crate/duplicates.js'
 import { getRecordKey } from '#shared/crate/record-key.js'
-import { getErrorCode } from '#shared/error-codes.js'
 
 import { selectRecords } from './crate.js'
-import { liveDataApi } from './live-data.js'
-
-function fetchQueryResult ({ backend, functionName, input }) {
-  return backend.callFunction(functionName, input).then(
-    (data) => ({ data }),
-    (error) => ({ error: { details: { code: getErrorCode(error) } } })
-  )
-}
+import { getQueryResult, liveDataApi } from './live-data.js'
 
 export const { useSearchCatalogInfiniteQuery, useLookUpAlbumQuery } = liveDataApi.injectEndpoints({
   endpoints: (build) => ({
@@ -24,11 +16,11 @@ export const { useSearchCatalogInfiniteQuery, useLookUpAlbumQuery } = liveDataAp
         getNextPageParam: ({ nextCursors }) => nextCursors.length > 0 ? { cursors: nextCursors } : undefined
       },
       queryFn: ({ queryArg, pageParam }, { extra: { backend } }) => (
-        fetchQueryResult({ backend, functionName: 'searchCatalog', input: { ...queryArg, ...pageParam } })
+        getQueryResult(backend.callFunction('searchCatalog', { ...queryArg, ...pageParam }))
       )
     }),
     lookUpAlbum: build.query({
-      queryFn: (input, { extra: { backend } }) => fetchQueryResult({ backend, functionName: 'lookUpAlbum', input })
+      queryFn: (input, { extra: { backend } }) => getQueryResult(backend.callFunction('lookUpAlbum', input))
     })
   })
 })

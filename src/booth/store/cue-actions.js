@@ -47,7 +47,7 @@ function undoCueAction (cueId) {
 function offerUndo ({ cue, textKey }) {
   return (dispatch, getState, { i18n }) => showToast({
     text: i18n.t(textKey, { title: getCueTitle(cue) }),
-    action: { label: i18n.t('cue.undo'), onPress: () => dispatch(undoCueAction(cue.id)) }
+    action: { label: i18n.t('common.undo'), onPress: () => dispatch(undoCueAction(cue.id)) }
   })
 }
 

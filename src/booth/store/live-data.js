@@ -25,3 +25,8 @@ export const liveDataApi = createApi({
     collection: defineLiveEndpoint(build, (backend, descriptor, handlers) => backend.subscribeToQuery({ descriptor, ...handlers }))
   })
 })
+
+/** Converts the promise of a one-time request into the result of a queryFn. */
+export function getQueryResult (request) {
+  return request.then((data) => ({ data }), (error) => ({ error }))
+}

@@ -5,7 +5,7 @@ import { selectBooth } from '#booth/store/account.js'
 import { addRecord } from '#booth/store/crate-edits.js'
 import { selectIsCrateLoaded } from '#booth/store/crate.js'
 import { fetchAuthMail } from '#dev/functions/auth-mail.js'
-import { createClient, createOwnerClient } from '#test/booth/support/clients.js'
+import { createClient, createOwnerClient, GUEST_BASE_URL } from '#test/booth/support/clients.js'
 import { fillField, pressButton, pressControl } from '#test/booth/support/controls.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
 
@@ -168,4 +168,12 @@ test.each([
   await pressButton('Delete for good')
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+test('Settings shows the link of the TV display', async () => {
+  const { store } = await renderOwnerScreen({ path: PATHS.settings })
+
+  await pressButton('TV display')
+
+  expect(await screen.findByText(`${GUEST_BASE_URL}/b/${selectBooth(store.getState()).qrSlug}/display`)).toBeOnTheScreen()
 })

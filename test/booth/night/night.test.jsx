@@ -4,6 +4,7 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 
 import { selectBooth } from '#booth/store/account.js'
 import { foregroundChanged } from '#booth/store/connection.js'
+import { updateRecord } from '#booth/store/crate-edits.js'
 import { selectRecordById } from '#booth/store/crate.js'
 import { selectWaitingCues } from '#booth/store/queue.js'
 import { createGuestClient, createOwnerClient } from '#test/booth/support/clients.js'
@@ -38,6 +39,14 @@ describe('the Cue', () => {
     await renderNight(['Promise'])
 
     expect(await screen.findByText('Shelf S-07')).toBeOnTheScreen()
+  })
+
+  test('shows the new title of a record that is edited while its cue waits', async () => {
+    const { store } = await renderNight(['Promise'])
+
+    await act(() => store.dispatch(updateRecord({ recordId: 'Promise', fields: { title: 'Diamond Life' } })))
+
+    expect(await screen.findByText('Diamond Life')).toBeOnTheScreen()
   })
 
   test('Undo returns a passed cue to its position', async () => {

@@ -1,6 +1,4 @@
-// A crate of the local catalog's albums, and the steps that its browser tests share.
-
-import { expect } from '@playwright/test'
+// A crate of the local catalog's albums.
 
 import { CATALOG_ALBUMS } from '#dev/catalog/albums.js'
 import { createTestBooth } from '#test/support/booths.js'
@@ -21,17 +19,4 @@ export async function createCatalogBooth ({ extraRecords = [], ...options } = {}
   const records = [...catalogRecords.toReversed(), ...extraRecords]
   const booth = await createTestBooth({ plan: 'pro', records, ...options })
   return { ...booth, getRecordId: (title) => booth.recordIds[records.findIndex((record) => record.title === title)] }
-}
-
-/** name is matched whole, unless it is a RegExp. */
-export function getButton (page, name) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-export function expectVisibleText (page, text) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
-}
-
-export function setHasNetwork (page, hasNetwork) {
-  return page.evaluate((value) => globalThis.cueslipPreview.adapters.network.setHasNetwork(value), hasNetwork)
 }

@@ -1,4 +1,4 @@
-// A full-screen message for a signed-in account that has no booth to show, with the ways out below it.
+// A full-screen message for a signed-in account that has no booth to show, above the sign-out and delete links.
 
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'

@@ -28,7 +28,7 @@ function SearchPlaceholder ({ search, fallbackAction }) {
   if (!search.isOnline) return <EmptyState icon='wifi-off' title={t('add.search.offline.title')} text={t('add.search.offline.text')}>{fallbackAction}</EmptyState>
   if (!search.hasText) return <EmptyState icon='album' title={t('add.search.start.title')} text={t('add.search.start.text')} />
   if (search.isLoading) return <SkeletonRows />
-  if (!search.error) return <EmptyState icon='magnify-close' title={t('add.search.empty.title')} text={t('add.search.empty.text')}>{fallbackAction}</EmptyState>
+  if (!search.error) return <EmptyState icon='magnify-close' title={t('add.search.empty.title')} text={t('crate.noResults.text')}>{fallbackAction}</EmptyState>
   return (
     <EmptyState icon='alert-circle-outline' title={t('add.search.failed')} text={getErrorText({ t, error: search.error })}>
       <Button variant='primary' label={t('common.retry')} onPress={() => search.refetch()} />

@@ -10,6 +10,7 @@ import { Button } from '#booth/components/common/button.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { CheckRow } from '#booth/components/common/list-row.jsx'
+import { SheetRows } from '#booth/components/common/menu-sheet.jsx'
 import { Sheet } from '#booth/components/common/sheet.jsx'
 import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
 import { useSheetAction } from '#booth/components/common/use-sheet-action.js'
@@ -53,11 +54,11 @@ function MatchForm ({ record, album, onConfirm }) {
   return (
     <>
       <AppText variant='secondary' color='textMuted'>{t(changes.length > 0 ? 'add.match.pickChanges' : 'add.match.noChanges')}</AppText>
-      <View style={styles.changes}>
+      <SheetRows>
         {changes.map(({ name }) => (
           <ChangeRow key={name} name={name} record={record} album={album} isChecked={changeNames.includes(name)} onPress={() => toggleChange(name)} />
         ))}
-      </View>
+      </SheetRows>
       <Button variant='primary' size='large' label={t('add.match.confirm')} onPress={() => onConfirm(getMatchFields({ album, changeNames }))} />
       <SourceLinks sourceLinks={album.sourceLinks} />
     </>
@@ -82,6 +83,5 @@ export function MatchSheet ({ isOpen, record, candidate, onConfirm, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  changes: { marginHorizontal: -SPACE.md },
   covers: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs }
 })

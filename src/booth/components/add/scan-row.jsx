@@ -1,4 +1,4 @@
-// One barcode in the running list, with what became of it.
+// One barcode in the running list, with its lookup result.
 
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -49,7 +49,7 @@ function RecordScanRow ({ scan, record, onRemove }) {
           <AppText variant='label' color={isDuplicate ? 'warning' : 'success'} aria-live='polite'>{statusText}</AppText>
         </View>
       </Touchable>
-      {scan.status === 'added' && <Button size='small' label={t('add.undo')} onPress={undoScan} />}
+      {scan.status === 'added' && <Button size='small' label={t('common.undo')} onPress={undoScan} />}
     </View>
   )
 }
@@ -59,15 +59,15 @@ function BarcodeScanRow ({ scan: { barcode, status }, onRetry, onRemove }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
   const isOnline = useSelector(selectIsOnline)
-  const shownStatus = status === 'queued' && !isOnline ? 'offline' : status
-  const isRemovable = shownStatus === 'offline' || shownStatus === 'failed'
-  const statusText = t(`add.scan.${shownStatus}`)
+  const displayStatus = status === 'queued' && !isOnline ? 'offline' : status
+  const isRemovable = displayStatus === 'offline' || displayStatus === 'failed'
+  const statusText = t(`add.scan.${displayStatus}`)
   useAnnouncement(statusText)
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.content}>
-        <View style={styles.emptyCover}>{shownStatus === 'queued' ? <Spinner /> : <Icon name='barcode' color='textMuted' />}</View>
+        <View style={styles.emptyCover}>{displayStatus === 'queued' ? <Spinner /> : <Icon name='barcode' color='textMuted' />}</View>
         <View style={styles.texts}>
           <AppText variant='secondaryStrong'>{barcode}</AppText>
           <AppText variant='secondary' color={status === 'failed' ? 'error' : 'textMuted'} aria-live='polite'>{statusText}</AppText>

@@ -26,7 +26,7 @@ export function SearchResultRow ({ album }) {
   const [undoAdd] = useAsyncAction((addedId) => dispatch(deleteRecords({ recordIds: [addedId] })))
   const [addAlbum] = useAsyncAction(async () => {
     const addedId = await dispatch(addRecord({ fields }))
-    showToast({ text: t('add.search.added', { title: album.title }), action: { label: t('add.undo'), onPress: () => undoAdd(addedId) } })
+    showToast({ text: t('add.search.added', { title: album.title }), action: { label: t('common.undo'), onPress: () => undoAdd(addedId) } })
   })
 
   if (!recordId) {

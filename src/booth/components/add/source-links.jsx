@@ -1,16 +1,16 @@
 // Links to the catalogs that an album's data came from, as their terms require.
 
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
-import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useOpenUrl } from '#booth/hooks/use-open-url.js'
 import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
 
 export function SourceLinks ({ sourceLinks = [] }) {
   const { t } = useTranslation()
-  const [openUrl] = useAsyncAction((url) => Linking.openURL(url))
+  const openUrl = useOpenUrl()
   if (sourceLinks.length === 0) return null
   return (
     <View style={styles.links}>

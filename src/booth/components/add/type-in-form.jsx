@@ -9,13 +9,14 @@ import { generatePath, useNavigate } from 'react-router-native'
 
 import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
-import { FormField } from '#booth/components/common/form-field.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useDiscardGuard } from '#booth/hooks/use-screen.js'
 import { PATHS } from '#booth/routes.js'
 import { addRecord } from '#booth/store/crate-edits.js'
 import { ERROR_CODES, getErrorCode } from '#shared/error-codes.js'
 import { recordFieldsSchema } from '#shared/schemas/record.js'
+
+import { AlbumNameFields } from './album-name-fields.jsx'
 
 const resolver = zodResolver(recordFieldsSchema.pick({ artist: true, title: true }))
 
@@ -31,8 +32,8 @@ function SaveErrorBanner ({ error }) {
 export function TypeInForm ({ barcode, onAdded }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { control, formState, handleSubmit, reset, setFocus } = useForm({ resolver, defaultValues: { artist: '', title: '' } })
-  const { isDirty, isSubmitSuccessful } = formState
+  const form = useForm({ resolver, defaultValues: { artist: '', title: '' } })
+  const { formState: { isDirty, isSubmitSuccessful }, handleSubmit, reset, setFocus } = form
   useDiscardGuard(isDirty)
 
   const [submitForm, { error }] = useAsyncAction(handleSubmit(async (names) => {
@@ -45,18 +46,9 @@ export function TypeInForm ({ barcode, onAdded }) {
     if (isSubmitSuccessful) reset()
   }, [isSubmitSuccessful, reset])
 
-  const fieldProps = { control, autoCapitalize: 'words', autoCorrect: false, submitBehavior: 'submit', blurOnSubmit: false }
   return (
     <>
-      <FormField {...fieldProps} name='artist' label={t('add.typeIn.artist')} autoFocus enterKeyHint='next' onSubmitEditing={() => setFocus('title')} />
-      <FormField
-        {...fieldProps}
-        name='title'
-        label={t('add.typeIn.albumTitle')}
-        hintText={barcode && t('add.typeIn.barcodeHint', { barcode })}
-        enterKeyHint='done'
-        onSubmitEditing={() => submitForm()}
-      />
+      <AlbumNameFields form={form} autoFocus titleHintText={barcode && t('add.typeIn.barcodeHint', { barcode })} onSubmit={submitForm} />
       <SaveErrorBanner error={error} />
       <Button variant='primary' size='large' icon='plus' label={t('add.typeIn.submit')} onPress={() => submitForm()} />
     </>

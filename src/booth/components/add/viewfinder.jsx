@@ -41,7 +41,7 @@ export function Viewfinder ({ onScan }) {
   const { ScannerView } = useServices().adapters.barcodeScanner
   const { status, camera, requestAccess } = useScannerCamera()
   const { isFocused } = useScreen()
-  const isUncovered = useSelector((state) => selectIsForeground(state) && !selectUpgrade(state).isOpen)
+  const isCameraVisible = useSelector((state) => selectIsForeground(state) && !selectUpgrade(state).isOpen)
   const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO
   const [isTorchOn, setIsTorchOn] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
@@ -61,7 +61,7 @@ export function Viewfinder ({ onScan }) {
             <ScannerView
               key={restartCount}
               camera={camera}
-              isActive={isFocused && isUncovered}
+              isActive={isFocused && isCameraVisible}
               isTorchOn={isTorchOn}
               style={StyleSheet.absoluteFill}
               onScan={onScan}
@@ -83,7 +83,7 @@ export function Viewfinder ({ onScan }) {
               icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
               label={t('add.camera.torch')}
               color={isTorchOn ? 'onAccent' : 'text'}
-              style={isTorchOn && styles.litTorch}
+              style={isTorchOn && styles.activeTorch}
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           )}
@@ -111,6 +111,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.liveOutline
   },
-  litTorch: { backgroundColor: colors.accent },
+  activeTorch: { backgroundColor: colors.accent },
   notice: { alignItems: 'center', gap: SPACE.md, padding: SPACE.xl, backgroundColor: colors.backgroundChrome }
 }))

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { Banner } from '#booth/components/common/banner.jsx'
+import { UpgradeBanner } from '#booth/components/plan/upgrade-controls.jsx'
 import { useNowMs } from '#booth/hooks/use-now-ms.js'
 import { PATHS } from '#booth/routes.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { selectPendingEdits, selectRefusedEdits } from '#booth/store/edit-queue.js'
-import { upgradeOpened } from '#booth/store/upgrade.js'
 import { PLAN_LIMITS } from '#shared/plans/plans.js'
 
 // Online, an edit is normally sent within a second, so the banner reports only one that has waited longer.
@@ -33,13 +33,5 @@ export function SyncBanner ({ offlineText }) {
 /** Says what a downgrade made read-only. subject is a key of `crate.readOnly`. */
 export function ReadOnlyBanner ({ subject, count }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
-  return (
-    <Banner
-      icon='lock-outline'
-      text={t(`crate.readOnly.${subject}`, { count, ...PLAN_LIMITS.free })}
-      actionLabel={t('common.seePro')}
-      onAction={() => dispatch(upgradeOpened('readOnly'))}
-    />
-  )
+  return <UpgradeBanner reason='readOnly' text={t(`crate.readOnly.${subject}`, { count, ...PLAN_LIMITS.free })} />
 }

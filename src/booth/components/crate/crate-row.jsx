@@ -27,7 +27,7 @@ export const CrateRow = memo(function CrateRow ({ record, query, isChecked, onPr
   // In a compact pane the check box takes the width of the captions.
   const captions = isCompact && isSelectable ? [] : [record.bpm && t('common.bpm', { bpm: Math.round(record.bpm) }), record.shelfLocation].filter(Boolean)
   const statuses = [
-    isPlaying && { icon: 'volume-high', color: 'accentText', label: t('crate.status.playing') },
+    isPlaying && { icon: 'volume-high', color: 'accentText', label: t('cue.nowPlaying') },
     !record.isAvailable && { icon: 'eye-off-outline', color: 'textMuted', label: t('crate.status.hidden') },
     isReadOnly && { icon: 'lock-outline', color: 'textMuted', label: t('crate.status.readOnly') }
   ].filter(Boolean)

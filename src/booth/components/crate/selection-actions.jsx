@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
+import { useSheets } from '#booth/components/common/use-sheets.js'
 import { SetPickerSheet } from '#booth/components/sets/set-picker-sheet.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { removeSetRecords, updateRecords } from '#booth/store/crate-edits.js'
@@ -15,7 +16,6 @@ import { recordFieldsSchema } from '#shared/schemas/record.js'
 
 import { DeleteRecordsSheet } from './delete-records-sheet.jsx'
 import { TextEntrySheet } from './text-entry-sheet.jsx'
-import { useSheets } from './use-sheets.js'
 
 /** On the screen of the set with setId, removal from that set replaces deletion. */
 export function SelectionActions ({ recordIds, setId, onDone }) {

@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 
-import { ErrorBanner } from '#booth/components/common/banner.jsx'
-import { Button } from '#booth/components/common/button.jsx'
 import { FormField } from '#booth/components/common/form-field.jsx'
 import { Sheet } from '#booth/components/common/sheet.jsx'
+import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { useSheetAction } from '#booth/components/common/use-sheet-action.js'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 
@@ -29,8 +28,7 @@ export function TextEntrySheet ({ label, hintText, schema, initialText = '', sub
   return (
     <Sheet isPending={isPending} onClose={onClose} onHidden={handleHidden} {...sheetProps}>
       <FormField control={control} name='text' label={label} hintText={hintText} autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
-      <ErrorBanner error={error} />
-      <Button label={submitLabel} variant='primary' size='large' isPending={isPending} onPress={submitForm} />
+      <SubmitFooter label={submitLabel} error={error} isPending={isPending} onPress={submitForm} />
     </Sheet>
   )
 }

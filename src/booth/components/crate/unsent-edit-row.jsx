@@ -7,9 +7,10 @@ import { useDispatch } from 'react-redux'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
+import { UpgradeButton } from '#booth/components/plan/upgrade-controls.jsx'
 import { UNREADABLE_EDIT_TYPE } from '#booth/storage/stored-edits.js'
 import { removeEdit, retryEdit } from '#booth/store/edit-queue-thunks.js'
-import { getUpgradeReason, upgradeOpened } from '#booth/store/upgrade.js'
+import { getUpgradeReason } from '#booth/store/upgrade.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { formatDetails } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
@@ -39,7 +40,7 @@ function RefusalDetail ({ edit }) {
     <View style={styles.refusal}>
       <AppText variant='secondary' color='error'>{t(isUnreadable ? 'crate.edits.unreadableReason' : `errors.${edit.errorCode}`)}</AppText>
       <ButtonRow>
-        {Boolean(upgradeReason) && <Button label={t('common.seePro')} size='small' onPress={() => dispatch(upgradeOpened(upgradeReason))} />}
+        {Boolean(upgradeReason) && <UpgradeButton reason={upgradeReason} variant='outline' size='small' />}
         {!isUnreadable && <Button label={t('common.retry')} size='small' onPress={() => dispatch(retryEdit(edit))} />}
         <Button label={t('common.discard.confirm')} size='small' onPress={() => dispatch(removeEdit(edit))} />
       </ButtonRow>

@@ -4,16 +4,16 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
 import { SPACE } from '#shared/theme/tokens.js'
 
-const FOLDED_LINE_COUNT = 2
+const COLLAPSED_LINE_COUNT = 2
 
-/** A name and what they wrote. A long text is folded behind "…" until it is tapped. */
+/** A name and what they wrote. A long text is truncated until it is tapped. */
 export function CueNote ({ author, text }) {
-  const [isUnfolded, setIsUnfolded] = useState(false)
+  const [isExpanded, setIsExpanded] = useState(false)
   if (!text) return <AppText variant='secondaryStrong'>{author}</AppText>
 
   return (
-    <Touchable aria-expanded={isUnfolded} hitSlop={SPACE.xs} onPress={() => setIsUnfolded(!isUnfolded)}>
-      <AppText variant='secondary' color='textMuted' numberOfLines={isUnfolded ? undefined : FOLDED_LINE_COUNT}>
+    <Touchable aria-expanded={isExpanded} hitSlop={SPACE.xs} onPress={() => setIsExpanded(!isExpanded)}>
+      <AppText variant='secondary' color='textMuted' numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
         <AppText variant='secondaryStrong'>{author}</AppText> {text}
       </AppText>
     </Touchable>

@@ -12,9 +12,9 @@ import { Cover } from '#booth/components/common/cover.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
 import { TicketStatus } from '#booth/components/printer/ticket-status.jsx'
+import { useCueWithRecord } from '#booth/hooks/use-cue-with-record.js'
 import { useLayout } from '#booth/hooks/use-layout.js'
 import { selectIsOnline } from '#booth/store/connection.js'
-import { selectRecordById } from '#booth/store/crate.js'
 import { passCue, playCue } from '#booth/store/cue-actions.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { formatCueHeading, formatCueSubtitle, getCueTitle } from '#shared/queue/cue-text.js'
@@ -36,11 +36,9 @@ function CueSummary ({ cue, isExpanded, onPress }) {
   const styles = useStyles()
   const { t } = useTranslation()
   const { isCompact } = useLayout()
-  const record = useSelector((state) => selectRecordById(state, cue.recordId))
-  const bpm = record?.bpm ?? cue.bpm
-  const facts = formatDetails([
-    bpm && t('common.bpm', { bpm: Math.round(bpm) }),
-    record?.shelfLocation && t('cue.shelf', { location: record.shelfLocation })
+  const detailText = formatDetails([
+    cue.bpm && t('common.bpm', { bpm: Math.round(cue.bpm) }),
+    cue.shelfLocation && t('cue.shelf', { location: cue.shelfLocation })
   ])
   const lineCount = isExpanded ? 2 : 1
 
@@ -50,17 +48,18 @@ function CueSummary ({ cue, isExpanded, onPress }) {
       <View style={styles.texts}>
         <AppText variant='bodyStrong' numberOfLines={lineCount}>{formatCueHeading(cue)}</AppText>
         <AppText variant='secondary' color='textMuted' numberOfLines={lineCount}>{formatCueSubtitle(cue)}</AppText>
-        {Boolean(facts) && <AppText variant='label' color='textMuted' numberOfLines={lineCount}>{facts}</AppText>}
+        {Boolean(detailText) && <AppText variant='label' color='textMuted' numberOfLines={lineCount}>{detailText}</AppText>}
       </View>
     </Touchable>
   )
 }
 
-export const CueRow = memo(function CueRow ({ cue, isExpanded, onExpand, onDragStart, onOpenSheet }) {
+export const CueRow = memo(function CueRow ({ cue: waitingCue, isExpanded, onExpand, onDragStart, onOpenSheet }) {
   const styles = useStyles()
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { isCompact } = useLayout()
+  const cue = useCueWithRecord(waitingCue)
   const isDisabled = !useSelector(selectIsOnline)
   const isMotionReduced = useReducedMotion()
   const [isNew] = useState(() => Date.now() - cue.createdAt < NEW_CUE_AGE_MS)

@@ -3,15 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
-import { useLiveDocument } from '#booth/hooks/use-live-data.js'
-import { getPlaybackPath } from '#shared/documents/paths.js'
 import { SPACE } from '#shared/theme/tokens.js'
-
-/** A cue's own `hearts` is written when it ends. While it plays, the count is in the playback document. */
-export function useLiveHeartCount (playingCue) {
-  const { data: playback } = useLiveDocument(playingCue ? getPlaybackPath(playingCue.boothId) : null)
-  return playingCue && playback?.nowPlaying?.cueId === playingCue.id ? playback.heartCount : 0
-}
 
 export function HeartCount ({ count, isLive = false }) {
   const { t } = useTranslation()

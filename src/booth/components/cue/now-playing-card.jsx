@@ -8,6 +8,7 @@ import { CoverWithDisc } from '#booth/components/common/cover-with-disc.jsx'
 import { LiveLabel, LivePanel } from '#booth/components/common/live-panel.jsx'
 import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { useLayout } from '#booth/hooks/use-layout.js'
+import { useLiveHeartCount } from '#booth/hooks/use-live-heart-count.js'
 import { useNowMs } from '#booth/hooks/use-now-ms.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { finishCue } from '#booth/store/cue-actions.js'
@@ -16,7 +17,7 @@ import { getCueTitle } from '#shared/queue/cue-text.js'
 import { formatDetails, formatDuration } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
-import { HeartCount, useLiveHeartCount } from './heart-count.jsx'
+import { HeartCount } from './heart-count.jsx'
 
 /** Shows the time remaining, or the time elapsed when the length is unknown. */
 function PlaybackProgress ({ cue }) {

@@ -7,6 +7,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
 import { LivePanel } from '#booth/components/common/live-panel.jsx'
 import { Touchable } from '#booth/components/common/touchable.jsx'
+import { useCueWithRecord } from '#booth/hooks/use-cue-with-record.js'
 import { PATHS } from '#booth/routes.js'
 import { selectPlayingCue, selectWaitingCount } from '#booth/store/queue.js'
 import { getCueTitle } from '#shared/queue/cue-text.js'
@@ -16,7 +17,7 @@ import { SPACE } from '#shared/theme/tokens.js'
 export function NowPlayingStrip () {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const cue = useSelector(selectPlayingCue)
+  const cue = useCueWithRecord(useSelector(selectPlayingCue))
   const waitingCount = useSelector(selectWaitingCount)
   if (!cue && waitingCount === 0) return null
 

@@ -25,7 +25,7 @@ export function QueueSummary ({ cues }) {
   const openSet = useSelector((state) => selectSetById(state, activeSetId))
   const summaryText = formatDetails([t('cue.waitingCount', { count: cues.length }), t('cue.aboutMinutes', { minutes: getQueueDurationMinutes(cues) })])
   useAnnouncement(summaryText)
-  const setLabel = <AppText variant='label' color='textMuted' numberOfLines={1}>{openSet?.name ?? t('cue.wholeCrate')}</AppText>
+  const setLabel = <AppText variant='label' color='textMuted' numberOfLines={1}>{openSet?.name ?? t('crate.sets.wholeCrate')}</AppText>
 
   return (
     <View style={styles.summary}>

@@ -2,9 +2,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { Sheet } from '#booth/components/common/sheet.jsx'
+import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { TextField } from '#booth/components/common/text-field.jsx'
 import { QuickReplies } from '#booth/components/inbox/quick-replies.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
@@ -37,8 +37,7 @@ export function ReplySheet ({ cue, isOpen, onClose }) {
       <CueNote author={cue.nickname} text={cue.note} />
       <QuickReplies names={QUICK_REPLY_NAMES} guestLanguage={guest?.language} onSelect={setReply} />
       <TextField label={t('cue.reply')} placeholder={t('cue.replyPlaceholder')} isLabelHidden multiline graphemeLimit={TEXT_LIMITS.reply} value={reply} onChangeText={setReply} />
-      <ErrorBanner error={error} />
-      <Button label={t('inbox.send')} variant='primary' size='large' isPending={isPending} isDisabled={isInvalid} onPress={() => submitReply({ shouldPass: false })} />
+      <SubmitFooter label={t('inbox.send')} error={error} isPending={isPending} isDisabled={isInvalid} onPress={() => submitReply({ shouldPass: false })} />
       <Button label={t('cue.sendAndPass')} isDisabled={isInvalid || isPending} onPress={() => submitReply({ shouldPass: true })} />
     </Sheet>
   )

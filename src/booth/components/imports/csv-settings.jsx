@@ -1,36 +1,11 @@
 // The column mapping and the encoding of a previewed CSV file.
 
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ChoiceRow } from '#booth/components/common/choice-row.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
-import { CheckRow, ListRow, SwitchRow } from '#booth/components/common/list-row.jsx'
-import { SheetRows } from '#booth/components/common/menu-sheet.jsx'
-import { Sheet } from '#booth/components/common/sheet.jsx'
+import { SwitchRow } from '#booth/components/common/list-row.jsx'
 import { assignColumn, CSV_ENCODINGS, CSV_FIELDS, REQUIRED_CSV_FIELDS } from '#shared/imports/csv-file.js'
-
-/** A row that opens a sheet with options, `[{ value, label, detail? }]`. */
-function ChoiceRow ({ label, options, selectedValue, onChange, ...rowProps }) {
-  const [isOpen, setIsOpen] = useState(false)
-
-  function selectValue (value) {
-    setIsOpen(false)
-    if (value !== selectedValue) onChange(value)
-  }
-
-  return (
-    <>
-      <ListRow label={label} onPress={() => setIsOpen(true)} {...rowProps} />
-      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <SheetRows>
-          {options.map(({ value, ...optionProps }) => (
-            <CheckRow key={String(value)} role='radio' isChecked={value === selectedValue} onPress={() => selectValue(value)} {...optionProps} />
-          ))}
-        </SheetRows>
-      </Sheet>
-    </>
-  )
-}
 
 function ColumnRow ({ field, preview: { columns, columnMapping }, isDisabled, onChange }) {
   const { t } = useTranslation()

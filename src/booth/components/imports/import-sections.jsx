@@ -63,7 +63,7 @@ function SetSection ({ setId }) {
   if (!set) return null
   return (
     <FramedSection title={t('imports.set')} hasRows>
-      <ListRow label={set.name} value={t('imports.recordCount', { count: set.recordIds.length })} onPress={() => navigate(generatePath(PATHS.set, { setId }))} />
+      <ListRow label={set.name} value={t('crate.recordCount', { count: set.recordIds.length })} onPress={() => navigate(generatePath(PATHS.set, { setId }))} />
     </FramedSection>
   )
 }

@@ -1,7 +1,6 @@
-// The operator's own YouTube playlists, and the notices that YouTube's terms require.
+// The operator's own YouTube playlists.
 
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet, View } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { ErrorBanner } from '#booth/components/common/banner.jsx'
@@ -12,8 +11,6 @@ import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { formatYoutubePlaylistLink } from '#shared/imports/playlist-link.js'
-
-const POLICY_URLS = { youtubeTerms: 'https://www.youtube.com/t/terms', googlePrivacy: 'https://policies.google.com/privacy' }
 
 function ConnectSection ({ onConnect }) {
   const { t } = useTranslation()
@@ -65,20 +62,3 @@ export function YoutubeAccount ({ playlists, onPlaylistsChange, ...selectionProp
     </FramedSection>
   )
 }
-
-export function YoutubeNotice () {
-  const { t } = useTranslation()
-  const [openUrl] = useAsyncAction((url) => Linking.openURL(url))
-  return (
-    <View style={styles.notice}>
-      <AppText variant='caption' color='textMuted'>{t('imports.playlist.youtubeNotice')}</AppText>
-      {Object.entries(POLICY_URLS).map(([name, url]) => (
-        <Button key={name} role='link' label={t(`imports.playlist.${name}`)} icon='open-in-new' variant='text' onPress={() => openUrl(url)} />
-      ))}
-    </View>
-  )
-}
-
-const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start' }
-})

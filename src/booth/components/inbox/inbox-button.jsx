@@ -1,26 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
-import { AppText } from '#booth/components/common/app-text.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { useThreads } from '#booth/hooks/use-threads.js'
 import { PATHS } from '#booth/routes.js'
-import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
-export function UnreadBadge ({ count, style }) {
-  const styles = useStyles()
-  if (!count) return null
-  return (
-    <View style={[styles.badge, style]}>
-      <AppText variant='captionStrong' color='onAccent' isCentered maxFontSizeMultiplier={1.2}>{count}</AppText>
-    </View>
-  )
-}
+import { UnreadBadge } from './unread-badge.jsx'
 
 export function InboxButton () {
-  const styles = useStyles()
   const { t } = useTranslation()
   const navigate = useNavigate()
   const { data: guests = [] } = useThreads()
@@ -33,7 +22,6 @@ export function InboxButton () {
   )
 }
 
-const useStyles = createStylesHook((colors) => ({
-  badge: { minWidth: 16, paddingHorizontal: SPACE.xs, backgroundColor: colors.accent },
+const styles = StyleSheet.create({
   cornerBadge: { position: 'absolute', top: SPACE.xs, right: 2 }
-}))
+})

@@ -1,13 +1,12 @@
-import { nanoid } from '@reduxjs/toolkit'
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { IconButton } from '#booth/components/common/icon-button.jsx'
 import { TextField } from '#booth/components/common/text-field.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useIdempotentCall } from '#booth/hooks/use-idempotent-call.js'
 import { useDiscardGuard } from '#booth/hooks/use-screen.js'
-import { useServices } from '#booth/hooks/use-services.js'
 import { selectIsOnline } from '#booth/store/connection.js'
 import { createTextSchema } from '#shared/schemas/fields.js'
 import { TEXT_LIMITS } from '#shared/text/text-limits.js'
@@ -21,17 +20,13 @@ const messageSchema = createTextSchema(TEXT_LIMITS.message)
 
 export function MessageComposer ({ guest }) {
   const { t } = useTranslation()
-  const { backend } = useServices()
   const isOnline = useSelector(selectIsOnline)
   const [draft, setDraft] = useState('')
-  const unconfirmedMessageRef = useRef(null)
+  const sendBoothMessage = useIdempotentCall({ functionName: 'sendBoothMessage', idName: 'messageId' })
   useDiscardGuard(draft.trim() !== '')
 
-  // A second try with the same text keeps its id, so a lost response cannot send the message twice.
   const [sendMessage, { isPending }] = useAsyncAction(async (text) => {
-    if (unconfirmedMessageRef.current?.text !== text) unconfirmedMessageRef.current = { messageId: nanoid(), text }
-    await backend.callFunction('sendBoothMessage', { guestId: guest.id, ...unconfirmedMessageRef.current })
-    unconfirmedMessageRef.current = null
+    await sendBoothMessage({ guestId: guest.id, text })
     setDraft((currentDraft) => currentDraft === text ? '' : currentDraft)
   })
   const isDisabled = !isOnline || isPending

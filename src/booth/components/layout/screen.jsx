@@ -71,7 +71,7 @@ export function ScreenScroll ({ header, children }) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 56, paddingHorizontal: SPACE.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 56, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   backButton: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1, borderColor: colors.divider },
   scrollContent: { flexGrow: 1 },

@@ -33,14 +33,14 @@ export function CrateCharts ({ records }) {
   const createBar = ({ label, name = label, count, filters }) => ({
     label,
     count,
-    description: `${name}, ${t('notes.recordCount', { count })}`,
+    description: `${name}, ${t('crate.recordCount', { count })}`,
     onPress: () => navigate({ pathname: PATHS.filteredRecords, search: `?${createSearchParams(filters)}` })
   })
   const genreBars = counts.genres.map(({ genres, count }) => (
     createBar({ label: genres.length === 1 ? genres[0] : t('notes.otherGenres'), count, filters: { genre: genres } })
   ))
   const decadeBars = counts.decades.map(({ start, count }) => (
-    createBar({ label: `${String(start).slice(2)}s`, name: t('notes.decadeName', { decade: start }), count, filters: { decade: String(start) } })
+    createBar({ label: `${String(start).slice(2)}s`, name: t('crate.list.decade', { decade: start }), count, filters: { decade: String(start) } })
   ))
   const bpmBars = counts.bpms.map(({ start, count }) => (
     createBar({ label: String(start), name: t('notes.bpmRange', { start, end: start + BIN_SIZE - 1 }), count, filters: { bpm: String(start) } })

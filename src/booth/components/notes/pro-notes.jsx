@@ -1,19 +1,18 @@
 // The part of Liner Notes that comes with Pro, and what a free booth sees in its position.
 
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
-import { Button } from '#booth/components/common/button.jsx'
 import { FigureRow } from '#booth/components/common/figure-row.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { LoadingState } from '#booth/components/common/live-list.jsx'
+import { UpgradeButton } from '#booth/components/plan/upgrade-controls.jsx'
 import { useLiveDocument } from '#booth/hooks/use-live-data.js'
 import { PATHS } from '#booth/routes.js'
 import { selectBoothId } from '#booth/store/account.js'
-import { upgradeOpened } from '#booth/store/upgrade.js'
 import { getAllTimeAggregatePath } from '#shared/documents/paths.js'
 import { getHourSeries, getMonthSeries } from '#shared/stats/cue-trends.js'
 import { formatMonthName } from '#shared/text/format.js'
@@ -62,11 +61,10 @@ export function ProNotes () {
 
 export function LockedProNotes () {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   return (
     <FramedSection title={t('notes.deeper')}>
       <AppText color='textMuted'>{t('notes.locked')}</AppText>
-      <Button label={t('common.seePro')} variant='primary' onPress={() => dispatch(upgradeOpened('linerNotes'))} />
+      <UpgradeButton reason='linerNotes' />
     </FramedSection>
   )
 }

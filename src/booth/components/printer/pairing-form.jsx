@@ -8,14 +8,14 @@ import { useDispatch } from 'react-redux'
 import { z } from 'zod'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
-import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
+import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { ChipGroup } from '#booth/components/common/chip.jsx'
 import { FormField } from '#booth/components/common/form-field.jsx'
+import { PermissionBanner } from '#booth/components/common/permission-banner.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useDiscardGuard } from '#booth/hooks/use-screen.js'
-import { useServices } from '#booth/hooks/use-services.js'
 import { PAPER_WIDTHS_MM } from '#booth/printer/encode-ticket.js'
 import { formatPrinterAddress, parsePrinterAddress } from '#booth/printer/printer-address.js'
 import { pairPrinter } from '#booth/store/tickets.js'
@@ -29,7 +29,6 @@ const formSchema = z.object({ address: z.string().refine(parsePrinterAddress), p
 export function PairingForm ({ printer, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { systemSettings } = useServices().adapters
   const { control, handleSubmit, formState: { isDirty } } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: printer ? formatPrinterAddress(printer) : '', paperWidthMm: printer?.paperWidthMm ?? DEFAULT_PAPER_WIDTH_MM }
@@ -64,7 +63,7 @@ export function PairingForm ({ printer, onClose }) {
       />
       <ChipGroup label={t('device.printer.paperWidth')} options={widthOptions} value={selectedWidthMm} onChange={setWidthMm} />
       <ErrorBanner error={error} />
-      {mayLackLocalNetwork && <Banner icon='wifi-lock' text={t('device.printer.localNetworkHint')} actionLabel={t('common.openSettings')} onAction={() => systemSettings.openSettings()} />}
+      {mayLackLocalNetwork && <PermissionBanner icon='wifi-lock' text={t('device.printer.localNetworkHint')} />}
       <Button label={t('device.printer.pair')} variant='primary' size='large' isPending={isPending} onPress={handleSubmit(submitPairing)} />
       {printer && <Button label={t('common.cancel')} variant='text' onPress={onClose} />}
     </>

@@ -3,14 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
-import { Button } from '#booth/components/common/button.jsx'
-import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useGuestUrl } from '#booth/hooks/use-guest-url.js'
-import { useServices } from '#booth/hooks/use-services.js'
-import { PATHS } from '#booth/routes.js'
 import { selectBooth } from '#booth/store/account.js'
 import { createStylesHook, useColors } from '#booth/theme/theme.js'
 import { getQrPath } from '#shared/qr/qr-path.js'
@@ -33,20 +28,6 @@ export function QrCard ({ size }) {
       </Svg>
       <AppText variant='label' color='onSlipMuted' isCentered numberOfLines={3} style={styles.caption}>{formatDetails([booth.name, t('qr.scanToCue')])}</AppText>
     </View>
-  )
-}
-
-export function QrActions () {
-  const { t } = useTranslation()
-  const navigate = useNavigate()
-  const { share } = useServices().adapters
-  const guestUrl = useGuestUrl()
-  const [shareLink] = useAsyncAction(() => share.shareText({ text: guestUrl }))
-  return (
-    <>
-      <Button label={t('qr.print')} variant='primary' onPress={() => navigate(PATHS.printQr)} />
-      <Button label={t('qr.shareLink')} onPress={shareLink} />
-    </>
   )
 }
 

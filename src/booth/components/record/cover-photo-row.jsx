@@ -4,9 +4,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
+import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { MenuSheet } from '#booth/components/common/menu-sheet.jsx'
+import { PermissionBanner } from '#booth/components/common/permission-banner.jsx'
 import { Spinner } from '#booth/components/common/spinner.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
@@ -18,7 +19,7 @@ import { MAX_IMAGE_SIZES } from '#shared/images/image-limits.js'
 export function CoverPhotoRow ({ record, startEdit }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { imagePicker, mediaStore, systemSettings, crashReporter } = useServices().adapters
+  const { imagePicker, mediaStore, crashReporter } = useServices().adapters
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const [photo, setPhoto] = useState(null)
 
@@ -53,7 +54,7 @@ export function CoverPhotoRow ({ record, startEdit }) {
         onPress={() => startEdit(() => setIsMenuOpen(true))}
       />
       {photo?.isPermissionDenied
-        ? <Banner icon='camera-off-outline' text={t('crate.cover.permissionDenied')} actionLabel={t('common.openSettings')} onAction={() => systemSettings.openSettings()} />
+        ? <PermissionBanner icon='camera-off-outline' text={t('crate.cover.permissionDenied')} />
         : <ErrorBanner error={upload.error} onRetry={() => uploadPhoto(photo)} />}
       <MenuSheet
         isOpen={isMenuOpen}

@@ -1,17 +1,16 @@
 // A record's remaining fields, and links to the catalogs that its data came from.
 
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
-import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useOpenUrl } from '#booth/hooks/use-open-url.js'
 import { formatDate, formatDetails } from '#shared/text/format.js'
 
 export function RecordDetailsSection ({ record }) {
   const { t, i18n } = useTranslation()
-  const [openLink] = useAsyncAction((url) => Linking.openURL(url))
+  const openUrl = useOpenUrl()
 
   return (
     <FramedSection title={t('crate.record.details')} hasRows>
@@ -24,7 +23,7 @@ export function RecordDetailsSection ({ record }) {
           role='link'
           label={t(`crate.record.sources.${provider}`)}
           trailing={<Icon name='open-in-new' size={18} color='textMuted' />}
-          onPress={() => openLink(url)}
+          onPress={() => openUrl(url)}
         />
       ))}
     </FramedSection>

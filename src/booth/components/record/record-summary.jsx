@@ -41,7 +41,7 @@ export function RecordSummary ({ record }) {
         </View>
       </View>
       <View style={styles.names}>
-        {isPlaying && <AppText variant='label' color='accentText'>{t('crate.status.playing')}</AppText>}
+        {isPlaying && <AppText variant='label' color='accentText'>{t('cue.nowPlaying')}</AppText>}
         <AppText variant='headline' role='heading'>{record.title}</AppText>
         <AppText variant='bodyStrong'>{record.artist}</AppText>
         {Boolean(record.year || record.genre) && <AppText variant='secondary' color='textMuted'>{formatDetails([record.year, record.genre])}</AppText>}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { LANGUAGE_OPTIONS } from '#booth/components/account/language-switch.jsx'
+import { ChoiceRow } from '#booth/components/common/choice-row.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { AlertsSettingsRow } from '#booth/components/device/alerts-settings-row.jsx'
 import { preferencesChanged, selectPreferences } from '#booth/store/preferences.js'
 
-import { ChoiceRow } from './choice-row.jsx'
 import { DataSourcesRow } from './data-sources-row.jsx'
 
 const THEMES = ['system', 'light', 'dark']
@@ -26,11 +26,11 @@ export function AppSection ({ isOwner, onUpdate }) {
 
   return (
     <FramedSection title={t('settings.sections.app')} hasRows>
-      <ChoiceRow label={t('settings.language')} options={LANGUAGE_OPTIONS} value={i18n.language} onChange={changeLanguage} />
+      <ChoiceRow label={t('settings.language')} options={LANGUAGE_OPTIONS} selectedValue={i18n.language} onChange={changeLanguage} />
       <ChoiceRow
         label={t('settings.theme')}
         options={THEMES.map((theme) => ({ value: theme, label: t(`settings.themes.${theme}`) }))}
-        value={preferences.theme}
+        selectedValue={preferences.theme}
         onChange={(theme) => dispatch(preferencesChanged({ theme }))}
       />
       <AlertsSettingsRow />

@@ -12,10 +12,10 @@ import { CapRow } from './cap-row.jsx'
 export function CueWindowSection ({ booth, onUpdate }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const scheduleText = booth.schedule ? `${booth.schedule.start} – ${booth.schedule.end}` : t('settings.manual')
+  const scheduleText = booth.schedule ? `${booth.schedule.start} – ${booth.schedule.end}` : t('schedule.manual.label')
   return (
-    <FramedSection title={t('settings.sections.cueWindow')} hasRows>
-      <ListRow label={t('settings.schedule')} value={scheduleText} onPress={() => navigate(PATHS.schedule)} />
+    <FramedSection title={t('cue.window.label')} hasRows>
+      <ListRow label={t('schedule.title')} value={scheduleText} onPress={() => navigate(PATHS.schedule)} />
       <CapRow capPerGuest={booth.capPerGuest} onChange={(capPerGuest) => onUpdate({ capPerGuest })} />
       <SwitchRow
         label={t('settings.noRepeats')}

@@ -27,7 +27,7 @@ function PreviewContent ({ hasTipButton }) {
         {hasTipButton && <AppText variant='button' style={styles.tipButton}>{t('settings.preview.tip')}</AppText>}
       </View>
       <LivePanel>
-        <LiveLabel text={t('settings.preview.nowPlaying')} />
+        <LiveLabel text={t('cue.nowPlaying')} />
         <View style={styles.record}>
           <CoverWithDisc record={record} size={72} />
           <View style={styles.fill}>

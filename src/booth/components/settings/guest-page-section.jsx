@@ -1,4 +1,4 @@
-// What guests see. Staff get only the QR code, which they may need to print again during a night.
+// What guests see. Staff get only the QR code and the TV display, which they may need during a night.
 
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,6 +10,8 @@ import { ProTag } from '#booth/components/plan/pro-tag.jsx'
 import { PATHS } from '#booth/routes.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { isProBooth } from '#shared/plans/plans.js'
+
+import { TvDisplayRow } from './tv-display-row.jsx'
 
 function OwnerRows ({ booth, onUpdate }) {
   const styles = useStyles()
@@ -31,7 +33,8 @@ export function GuestPageSection ({ booth, isOwner, onUpdate }) {
   const navigate = useNavigate()
   return (
     <FramedSection title={t('settings.sections.guestPage')} hasRows>
-      <ListRow label={t('settings.printQr')} value='PDF' onPress={() => navigate(PATHS.printQr)} />
+      <ListRow label={t('qr.print')} value='PDF' onPress={() => navigate(PATHS.printQr)} />
+      <TvDisplayRow />
       {isOwner && <OwnerRows booth={booth} onUpdate={onUpdate} />}
     </FramedSection>
   )

@@ -1,5 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmailField } from '#booth/components/account/credential-fields.jsx'
@@ -7,7 +5,7 @@ import { Sheet } from '#booth/components/common/sheet.jsx'
 import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { useSheetAction } from '#booth/components/common/use-sheet-action.js'
 import { useFormSubmit } from '#booth/hooks/use-form-submit.js'
-import { useServices } from '#booth/hooks/use-services.js'
+import { useIdempotentCall } from '#booth/hooks/use-idempotent-call.js'
 import { inviteStaffSchema } from '#shared/schemas/staff.js'
 
 const inviteFormSchema = inviteStaffSchema.pick({ email: true })
@@ -15,19 +13,14 @@ const inviteFormSchema = inviteStaffSchema.pick({ email: true })
 /** Creates an invite, closes itself, then calls onInvited(email). */
 export function InviteSheet ({ isOpen, onClose, onInvited }) {
   const { t } = useTranslation()
-  const { backend } = useServices()
   const { closeThenRun, handleHidden } = useSheetAction(onClose)
-  // A retry after a lost response sends the same inviteId, which the server treats as done.
-  const [unconfirmedInvite, setUnconfirmedInvite] = useState(null)
+  const inviteStaff = useIdempotentCall({ functionName: 'inviteStaff', idName: 'inviteId' })
 
   const { form, submitForm, isPending, error } = useFormSubmit({
     schema: inviteFormSchema,
     defaultValues: { email: '' },
     async onSubmit ({ email }) {
-      const invite = unconfirmedInvite?.email === email ? unconfirmedInvite : { inviteId: nanoid(), email }
-      setUnconfirmedInvite(invite)
-      await backend.callFunction('inviteStaff', invite)
-      setUnconfirmedInvite(null)
+      await inviteStaff({ email })
       closeThenRun(() => {
         form.reset()
         onInvited(email)

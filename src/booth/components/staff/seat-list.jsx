@@ -9,6 +9,7 @@ import { Icon } from '#booth/components/common/icon.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { MenuSheet } from '#booth/components/common/menu-sheet.jsx'
 import { Spinner } from '#booth/components/common/spinner.jsx'
+import { useSheets } from '#booth/components/common/use-sheets.js'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { MAX_STAFF_COUNT } from '#shared/plans/plans.js'
@@ -19,13 +20,12 @@ export function SeatList ({ seats, isSuspended, onShareInvite }) {
   const { t } = useTranslation()
   const { backend } = useServices()
   const [selectedSeat, setSelectedSeat] = useState(seats[0])
-  const [openSheetName, setOpenSheetName] = useState(null)
+  const { openSheet, getSheetProps } = useSheets()
   const [removeSeat, { isPending }] = useAsyncAction(() => backend.callFunction('removeStaff', { inviteId: selectedSeat.inviteId }))
-  const closeSheet = () => setOpenSheetName(null)
 
   function openSeat (seat) {
     setSelectedSeat(seat)
-    setOpenSheetName(seat.status === 'invited' ? 'invite' : 'remove')
+    openSheet(seat.status === 'invited' ? 'invite' : 'remove')
   }
 
   return (
@@ -46,23 +46,21 @@ export function SeatList ({ seats, isSuspended, onShareInvite }) {
         )
       })}
       <MenuSheet
-        isOpen={openSheetName === 'invite'}
         eyebrow={selectedSeat.invitedEmail}
         title={t('staff.openInvite')}
         items={[
           !isSuspended && { label: t('staff.shareInvite'), icon: 'share-variant-outline', onPress: () => onShareInvite(selectedSeat.invitedEmail) },
           { label: t('staff.cancelInvite'), icon: 'close', color: 'error', onPress: removeSeat }
         ]}
-        onClose={closeSheet}
+        {...getSheetProps('invite')}
       />
       <ConfirmSheet
-        isOpen={openSheetName === 'remove'}
         title={t('staff.remove.title')}
         text={t('staff.remove.text', { email: selectedSeat.invitedEmail })}
         confirmLabel={t('staff.remove.confirm')}
         isDestructive
         onConfirm={removeSeat}
-        onClose={closeSheet}
+        {...getSheetProps('remove')}
       />
     </FramedSection>
   )

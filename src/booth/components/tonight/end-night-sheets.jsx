@@ -15,7 +15,7 @@ import { useServices } from '#booth/hooks/use-services.js'
 import { PATHS } from '#booth/routes.js'
 import { selectWaitingCount } from '#booth/store/queue.js'
 
-import { SessionFigures } from './set-list.jsx'
+import { SessionFigures } from './session-figures.jsx'
 
 export function EndNightSheets ({ sessionId, isConfirming, onClose }) {
   const { t } = useTranslation()

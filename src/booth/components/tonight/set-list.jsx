@@ -1,14 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { generatePath, useNavigate } from 'react-router-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
-import { Button } from '#booth/components/common/button.jsx'
-import { FigureRow } from '#booth/components/common/figure-row.jsx'
 import { RecordRow } from '#booth/components/common/record-row.jsx'
-import { HeartCount, useLiveHeartCount } from '#booth/components/cue/heart-count.jsx'
-import { PATHS } from '#booth/routes.js'
+import { HeartCount } from '#booth/components/cue/heart-count.jsx'
+import { useLiveHeartCount } from '#booth/hooks/use-live-heart-count.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { getCueTitle } from '#shared/queue/cue-text.js'
 import { getSessionSummary } from '#shared/queue/session-summary.js'
@@ -16,23 +12,7 @@ import { getSetList } from '#shared/set-list/set-list.js'
 import { formatClockTime } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
-export function SessionFigures ({ summary }) {
-  const { t } = useTranslation()
-  const figures = [
-    { label: t('tonight.played'), count: summary.playedCount },
-    { label: t('tonight.guests'), count: summary.guestCount },
-    { label: t('tonight.hearts'), count: summary.heartCount }
-  ]
-  return <FigureRow figures={figures} />
-}
-
-/** Renders nothing until the session has a played record. */
-export function ShareCardButton ({ sessionId, cues = [] }) {
-  const { t } = useTranslation()
-  const navigate = useNavigate()
-  if (getSetList(cues).length === 0) return null
-  return <Button label={t('tonight.shareCard')} variant='primary' size='small' onPress={() => navigate(generatePath(PATHS.shareCard, { sessionId }))} />
-}
+import { SessionFigures } from './session-figures.jsx'
 
 function renderPlayedCue ({ item: cue }) {
   return (

@@ -39,7 +39,7 @@ function RecordDetail ({ record }) {
       {isReadOnly && <ReadOnlyBanner subject='record' />}
       {record.enrichmentStatus === 'pending' && <Banner icon='timer-sand' text={t('crate.record.lookupPending')} />}
       {record.enrichmentStatus === 'unmatched' && record.tracks.length === 0 && (
-        <Banner icon='magnify' text={t('crate.record.unmatched')} actionLabel={t('crate.record.findMatch')} onAction={() => openEditor(PATHS.matchRecord)} />
+        <Banner icon='magnify' text={t('crate.record.unmatched')} actionLabel={t('add.typeIn.findMatch')} onAction={() => openEditor(PATHS.matchRecord)} />
       )}
     </>
   )

@@ -14,6 +14,7 @@ import { InboxButton } from '#booth/components/inbox/inbox-button.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { MissedTicketsBanner } from '#booth/components/printer/ticket-status.jsx'
 import { useCueWindow } from '#booth/hooks/use-cue-window.js'
+import { useCueWithRecord } from '#booth/hooks/use-cue-with-record.js'
 import { PATHS } from '#booth/routes.js'
 import { selectPlayingCue } from '#booth/store/queue.js'
 
@@ -22,7 +23,7 @@ export function CueScreen () {
   const navigate = useNavigate()
   const cueWindow = useCueWindow()
   const roomBpm = useRoomBpm()
-  const playingCue = useSelector(selectPlayingCue)
+  const playingCue = useCueWithRecord(useSelector(selectPlayingCue))
   const [isBpmSheetOpen, setIsBpmSheetOpen] = useState(false)
   const bpmProps = { roomBpm, onOpenSheet: () => setIsBpmSheetOpen(true) }
   const isBpmOnCard = Boolean(playingCue) && roomBpm.status !== 'denied'

@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
-import { Button } from '#booth/components/common/button.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
 import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
+import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { CapacityBanner } from '#booth/components/imports/capacity-banner.jsx'
 import { CsvIntroduction } from '#booth/components/imports/csv-introduction.jsx'
 import { CsvPreview } from '#booth/components/imports/csv-preview.jsx'
@@ -26,17 +26,13 @@ function ImportFooter ({ source, recordCount, isPreviewPending }) {
   const { t } = useTranslation()
   const [importCsv, { isPending, error }] = useAsyncAction(useStartImport('importCsv'), { hasInlineError: true })
   return (
-    <>
-      <ErrorBanner error={error} />
-      <Button
-        label={recordCount > 0 ? t('imports.csv.submit', { count: recordCount }) : t('imports.title')}
-        variant='primary'
-        size='large'
-        isPending={isPending || isPreviewPending}
-        isDisabled={recordCount === 0}
-        onPress={() => importCsv(source)}
-      />
-    </>
+    <SubmitFooter
+      label={recordCount > 0 ? t('imports.csv.submit', { count: recordCount }) : t('imports.title')}
+      error={error}
+      isPending={isPending || isPreviewPending}
+      isDisabled={recordCount === 0}
+      onPress={() => importCsv(source)}
+    />
   )
 }
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
-import { QrActions, QrCard } from '#booth/components/qr/qr-card.jsx'
+import { QrActions } from '#booth/components/qr/qr-actions.jsx'
+import { QrCard } from '#booth/components/qr/qr-card.jsx'
 import { useGuestUrl } from '#booth/hooks/use-guest-url.js'
 import { useLayout } from '#booth/hooks/use-layout.js'
 

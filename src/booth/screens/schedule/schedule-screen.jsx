@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { getTimeZone } from 'react-native-localize'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
-import { Button } from '#booth/components/common/button.jsx'
+import { Banner } from '#booth/components/common/banner.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { CheckRow, ListRow } from '#booth/components/common/list-row.jsx'
+import { SubmitFooter } from '#booth/components/common/submit-footer.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useDiscardGuard, useScreen } from '#booth/hooks/use-screen.js'
@@ -52,16 +52,11 @@ export function ScheduleScreen () {
     closeScreen()
   }, { hasInlineError: true })
 
-  const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <Button label={t('common.save')} variant='primary' size='large' isPending={isPending} isDisabled={!isValid} onPress={saveSchedule} />
-    </>
-  )
+  const footer = <SubmitFooter label={t('common.save')} error={error} isPending={isPending} isDisabled={!isValid} onPress={saveSchedule} />
   return (
     <Screen title={t('schedule.title')} footer={footer}>
       <ScreenScroll>
-        <FramedSection title={t('schedule.mode')} hasRows>
+        <FramedSection title={t('cue.window.label')} hasRows>
           <CheckRow role='radio' label={t('schedule.manual.label')} detail={t('schedule.manual.detail')} isChecked={!isDaily} onPress={() => setIsDaily(false)} />
           <CheckRow role='radio' label={t('schedule.daily.label')} detail={t('schedule.daily.detail')} isChecked={isDaily} onPress={() => setIsDaily(true)} />
         </FramedSection>

@@ -1,4 +1,4 @@
-// Settings. Staff see only the QR code, their phone and their own account.
+// Settings. Staff see only the guest page's links, their phone and their own account.
 
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'

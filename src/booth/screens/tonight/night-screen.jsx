@@ -3,7 +3,8 @@ import { useParams } from 'react-router-native'
 
 import { LoadingState } from '#booth/components/common/live-list.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
-import { SetList, ShareCardButton } from '#booth/components/tonight/set-list.jsx'
+import { SetList } from '#booth/components/tonight/set-list.jsx'
+import { ShareCardButton } from '#booth/components/tonight/share-card-button.jsx'
 import { useSessionCues } from '#booth/hooks/use-session-cues.js'
 import { formatSessionDate } from '#shared/set-list/set-list.js'
 

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 import { generatePath, useNavigate } from 'react-router-native'
 
 import { getSessionsQuery } from '#booth/backend/night-queries.js'
-import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { LiveList } from '#booth/components/common/live-list.jsx'
 import { TextRow } from '#booth/components/common/text-row.jsx'
 import { HeartCount } from '#booth/components/cue/heart-count.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
+import { UpgradeButton } from '#booth/components/plan/upgrade-controls.jsx'
 import { useLiveDocument } from '#booth/hooks/use-live-data.js'
 import { usePagedQuery } from '#booth/hooks/use-paged-query.js'
 import { PATHS } from '#booth/routes.js'
 import { selectBooth } from '#booth/store/account.js'
-import { upgradeOpened } from '#booth/store/upgrade.js'
 import { getBoothPath } from '#shared/documents/paths.js'
 import { isProBooth } from '#shared/plans/plans.js'
 import { formatDate, formatDetails } from '#shared/text/format.js'
@@ -46,12 +45,11 @@ function FullHistory ({ booth }) {
 
 function FreeHistory ({ booth }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const { data: session } = useLiveDocument(booth.lastPlayedSessionId && getBoothPath(booth.id, 'sessions', booth.lastPlayedSessionId))
   return (
     <ScreenScroll header={session?.summary && <NightRow session={session} />}>
       <EmptyState icon='history' title={t('tonight.history.lockedTitle')} text={t('tonight.history.lockedText')}>
-        <Button label={t('common.seePro')} variant='primary' onPress={() => dispatch(upgradeOpened('history'))} />
+        <UpgradeButton reason='history' />
       </EmptyState>
     </ScreenScroll>
   )

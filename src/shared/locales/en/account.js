@@ -72,14 +72,14 @@ export default {
     },
     found: {
       title: 'You’re invited',
-      text: 'As staff you run the Cue and Tonight from this phone.'
+      text: 'As staff you run the Cue and Tonight from this device.'
     },
     accept: 'Join {{boothName}}',
     checkAgain: 'Check again'
   },
   offline: {
     title: 'Waiting for a connection',
-    text: 'This phone has no saved copy of your booth yet. It opens by itself once you’re online.'
+    text: 'This device has no saved copy of your booth yet. It opens by itself once you’re online.'
   },
   revoked: {
     removed: {

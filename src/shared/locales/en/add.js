@@ -1,5 +1,4 @@
 export default {
-  undo: 'Undo',
   trackCount_one: '{{count, number}} track',
   trackCount_other: '{{count, number}} tracks',
   sources: {
@@ -47,8 +46,7 @@ export default {
       text: 'Search by artist, album or both. The cover and tracks come with it.'
     },
     empty: {
-      title: 'No albums found',
-      text: 'Try fewer words or another spelling.'
+      title: 'No albums found'
     },
     offline: {
       title: 'You’re offline',

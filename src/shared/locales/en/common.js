@@ -7,6 +7,7 @@ export default {
   delete: 'Delete',
   edit: 'Edit',
   retry: 'Try again',
+  undo: 'Undo',
   loading: 'Loading',
   clearSearch: 'Clear search',
   openSettings: 'Open settings',

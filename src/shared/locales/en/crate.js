@@ -37,7 +37,6 @@ export default {
     bpm: 'BPM'
   },
   status: {
-    playing: 'Now playing',
     hidden: 'Hidden from guests',
     readOnly: 'Read-only'
   },
@@ -137,7 +136,6 @@ export default {
     shelf: 'Shelf',
     lookupPending: 'Looking up the cover, year and tracklist.',
     unmatched: 'No match was found, so it is saved as entered.',
-    findMatch: 'Find a match',
     editTracks: 'Edit tracklist',
     addTracks: 'Add a tracklist',
     guests: 'Guests',
@@ -219,7 +217,7 @@ export default {
     open: 'Open tonight',
     openNamed: 'Open tonight: {{name}}',
     isOpen: 'Open to guests',
-    hint: 'Guests see and cue only what is open. Cues already waiting stay in the queue.',
+    hint: 'Guests see and cue only what is open. Cues already waiting are kept.',
     offline: 'Offline. You can edit sets, but opening one needs a connection.',
     emptyTitle: 'No sets yet',
     emptyText: 'Group records by theme, then open just that set to guests for the night.'

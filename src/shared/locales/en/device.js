@@ -47,8 +47,6 @@ export default {
     skipAll: 'Skip these tickets'
   },
   live: {
-    nowPlaying: 'Now playing',
-    nothingPlaying: 'Nothing playing',
     waiting: 'Waiting',
     waitingCount: '{{waitingCount, number}} waiting',
     updated: 'Updated {{time}}',

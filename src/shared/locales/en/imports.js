@@ -10,8 +10,6 @@ export default {
   rowNumber: 'Row {{number}}',
   set: 'Set',
   justMatched: 'Just matched',
-  recordCount_one: '{{count, number}} record',
-  recordCount_other: '{{count, number}} records',
   showAll: 'Show all {{count, number}}',
   expiry: 'This list of songs comes from YouTube and is removed on {{date}}. Your records and the set stay.',
   phases: {
@@ -84,7 +82,6 @@ export default {
     title: 'Add it by hand',
     songText: 'Which album is “{{name}}” on?',
     recordText: 'Name the record. Its cover and tracks are looked up for you.',
-    submit: 'Add to crate',
     added: '{{title}} is in your crate.'
   },
   history: {

@@ -1,6 +1,5 @@
 export default {
   title: 'Schedule',
-  mode: 'Cue window',
   manual: {
     label: 'Manual',
     detail: 'You open and close it from the Cue screen.'

@@ -1,6 +1,5 @@
 export default {
   sections: {
-    cueWindow: 'Cue window',
     guestPage: 'Guest page',
     booth: 'Booth',
     app: 'App',
@@ -15,8 +14,6 @@ export default {
     dj: 'DJ booth'
   },
   offline: 'Offline. Reconnect to change the booth.',
-  schedule: 'Schedule',
-  manual: 'Manual',
   cap: {
     title: 'Cues per guest',
     text: 'How many each guest gets in a night. Passed and cancelled cues don’t count.',
@@ -24,7 +21,10 @@ export default {
   },
   noRepeats: 'No repeats tonight',
   noRepeatsDetail: 'A record plays once a night',
-  printQr: 'Print QR',
+  tvDisplay: {
+    title: 'TV display',
+    text: 'Open this link in the browser of a TV or projector. It shows what’s playing, what’s next and your QR.'
+  },
   quietRoom: 'Quiet room',
   quietRoomDetail: 'No previews or chimes for guests',
   notSet: 'Not set',
@@ -41,7 +41,7 @@ export default {
   otherBooth: 'Invited to another booth?',
   signOut: {
     title: 'Sign out?',
-    text: 'Cues and alerts stop on this phone. The booth stays as it is.',
+    text: 'Cues and alerts stop on this device. The booth stays as it is.',
     unsentEdits_one: '{{count, number}} crate edit hasn’t been sent, and is lost if you sign out now.',
     unsentEdits_other: '{{count, number}} crate edits haven’t been sent, and are lost if you sign out now.'
   },
@@ -72,7 +72,6 @@ export default {
   },
   preview: {
     label: 'Preview of your guest page',
-    nowPlaying: 'Now playing',
     record: 'Your record',
     tip: 'Tip',
     cue: 'Cue this record'

@@ -5,7 +5,7 @@ export default {
   played: 'Played',
   guests: 'Guests',
   hearts: 'Hearts',
-  lastNight: 'Last set · {{date}}',
+  lastNight: 'Latest night · {{date}}',
   empty: {
     title: 'Nothing played yet',
     text: 'Every record that you play joins this set list.',
@@ -28,7 +28,7 @@ export default {
     emptyTitle: 'No past nights',
     emptyText: 'A night is kept here once it ends.',
     lockedTitle: 'Every night, kept',
-    lockedText: 'The free plan shows your latest set. Earlier ones are saved, and Pro opens them all.'
+    lockedText: 'The free plan shows your latest night. Earlier ones are saved, and Pro opens them all.'
   },
   card: {
     recordCount_one: '{{count}} record',

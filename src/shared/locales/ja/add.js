@@ -1,5 +1,4 @@
 export default {
-  undo: '取り消す',
   trackCount_other: '{{count, number}}曲',
   sources: {
     apple: 'Apple Music',
@@ -46,8 +45,7 @@ export default {
       text: 'アーティスト名やアルバム名で検索できます。ジャケットと収録曲も一緒に入ります。'
     },
     empty: {
-      title: '見つかりませんでした',
-      text: '語句を減らすか、別の表記でお試しください。'
+      title: '見つかりませんでした'
     },
     offline: {
       title: 'オフラインです',
@@ -91,7 +89,7 @@ export default {
     confirm: 'この内容を使う',
     updated: 'レコードの情報を更新しました。',
     changes: {
-      name: 'アーティストとタイトル',
+      name: 'アーティストとアルバム名',
       cover: 'ジャケット',
       year: '発売年',
       genre: 'ジャンル',

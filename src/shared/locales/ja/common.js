@@ -7,6 +7,7 @@ export default {
   delete: '削除',
   edit: '編集',
   retry: '再試行',
+  undo: '元に戻す',
   loading: '読み込み中',
   clearSearch: '検索をクリア',
   openSettings: '設定を開く',

@@ -35,19 +35,18 @@ export default {
     bpm: 'BPM'
   },
   status: {
-    playing: '再生中',
     hidden: 'ゲストに非表示',
     readOnly: '閲覧のみ'
   },
   fields: {
-    title: 'タイトル',
+    title: 'アルバム名',
     artist: 'アーティスト',
     year: '発売年',
     genre: 'ジャンル',
     bpm: 'BPM',
     shelfLocation: '棚の位置',
     barcode: 'バーコード',
-    aliases: '別の表記',
+    aliases: '別表記',
     tracks: '収録曲',
     coverUrl: 'ジャケット',
     isAvailable: 'ゲストに公開'
@@ -124,7 +123,6 @@ export default {
     shelf: '棚',
     lookupPending: 'ジャケット・発売年・収録曲を検索しています。',
     unmatched: '一致するアルバムがないため、入力どおりに保存しました。',
-    findMatch: '候補を探す',
     editTracks: '収録曲を編集',
     addTracks: '収録曲を追加',
     guests: 'ゲスト',
@@ -135,7 +133,7 @@ export default {
     sources: {
       apple: 'Apple Musicで聴く',
       deezer: 'データ提供：Deezer',
-      discogs: 'データ提供：Discogs'
+      discogs: 'Data provided by Discogs'
     },
     manage: '管理',
     chooseMatch: '別の候補を選ぶ',
@@ -173,7 +171,7 @@ export default {
     moveDown: '下へ移動',
     remove: '曲を削除',
     emptyTitle: '収録曲がありません',
-    emptyText: '収録曲を登録すると、ゲストが曲を選べます。'
+    emptyText: '収録曲を追加すると、ゲストが曲を選べます。'
   },
   edits: {
     title: '未送信の変更',

@@ -9,7 +9,7 @@ export default {
       needsVenue: '店舗専用'
     },
     lockedTitle: 'リクエストを伝票で',
-    needsPro: 'Proなら、リクエストが届くたびに棚の場所とゲストのメモをレシートプリンターで印刷できます。',
+    needsPro: 'Proなら、リクエストが届くたびに棚の位置とゲストのメモをレシートプリンターで印刷できます。',
     needsVenue: '伝票の印刷は店舗向けProの機能です。DJブースではご利用いただけません。',
     intro: '新しいリクエストを伝票として印刷します。この端末と同じネットワークにあるESC/POS対応のレシートプリンターが使えます。',
     address: 'プリンターのアドレス',
@@ -46,10 +46,8 @@ export default {
     skipAll: '印刷せずに閉じる'
   },
   live: {
-    nowPlaying: '再生中',
-    nothingPlaying: '再生中のレコードなし',
     waiting: '待ち',
-    waitingCount: '{{waitingCount, number}}件待ち',
+    waitingCount: '{{waitingCount, number}}曲待ち',
     updated: '{{time}} 時点',
     channelName: '再生中のレコードとキュー'
   },

@@ -10,7 +10,6 @@ export default {
   rowNumber: '{{number}}行目',
   set: 'セット',
   justMatched: '見つかったレコード',
-  recordCount_other: '{{count, number}}枚',
   showAll: '{{count, number}}件をすべて表示',
   expiry: 'YouTubeから取得したこの曲目は{{date}}に削除されます。レコードとセットは残ります。',
   phases: {
@@ -36,7 +35,7 @@ export default {
     warning: '要確認',
     overLimit: '上限超過',
     pending: '未処理',
-    duplicate: '登録済み',
+    duplicate: 'すでに棚にある',
     merged: '同じアルバムの重複'
   },
   lookupStatuses: {
@@ -81,7 +80,6 @@ export default {
     title: '手動で追加',
     songText: '「{{name}}」の収録アルバムを入力してください。',
     recordText: 'アーティストとアルバム名を入力すると、ジャケットと収録曲を検索します。',
-    submit: 'レコード棚に追加',
     added: '「{{title}}」を追加しました。'
   },
   history: {

@@ -8,10 +8,10 @@ export default {
   mute: 'ミュート',
   unmute: 'ミュート解除',
   muted: 'ミュート中',
-  muteGuest: '{{nickname}} さんをミュート',
+  muteGuest: '{{nickname}}さんをミュート',
   muteText: 'このゲストのリクエストとメッセージを受け付けなくなります。メッセージ画面から解除できます。',
-  passCues_other: '待っている{{count}}曲もパスする',
-  mutedToast: '{{nickname}} さんをミュートしました',
+  passCues_other: '待機中の{{count}}曲もパスする',
+  mutedToast: '{{nickname}}さんをミュートしました',
   mutedBanner: 'このゲストはリクエストもメッセージも送れません。',
   empty: {
     title: 'メッセージはありません',

@@ -4,15 +4,13 @@ export default {
   decade: '年代',
   bpm: 'BPM',
   otherGenres: 'その他',
-  decadeName: '{{decade}}年代',
   bpmRange: '{{start}}〜{{end}} BPM',
-  recordCount_other: '{{count, number}}枚',
   cueCount_other: '{{count, number}}回',
   noValues: 'この情報があるレコードはまだありません。',
   mostCued: 'リクエストの多いレコード',
   noCues: 'リクエストが入ると上位10枚が表示されます。',
   allTime: '全期間',
-  nights: '営業した夜',
+  nights: '営業日数',
   cues: 'リクエスト',
   noNights: '最初の夜を終えると傾向が表示されます。',
   byMonth: '月別のリクエスト',
@@ -21,7 +19,7 @@ export default {
   locked: 'Proでは、過去のすべての夜、全期間の傾向、混み合う時間、未リクエストのレコード、ゲスト別の統計が見られます。',
   empty: {
     title: 'ノートはまだありません',
-    text: 'レコードを登録すると、ジャンル・年代・テンポ別に見られます。'
+    text: 'レコードを追加すると、ジャンル・年代・テンポ別に見られます。'
   },
   guests: {
     title: 'ゲスト',

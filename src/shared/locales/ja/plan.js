@@ -23,9 +23,9 @@ export default {
   },
   benefits: {
     crate: 'レコード、セット、インポートが無制限',
-    venue: 'スタッフ{{maxCount}}人とチケット印刷',
+    venue: 'スタッフ{{maxCount}}人と伝票印刷',
     branding: 'チップのリンクと自分のアクセントカラー',
-    history: '全履歴、ゲスト統計、CSV書き出し'
+    history: '全履歴、ゲスト統計、CSVエクスポート'
   },
   limits: {
     records: 'レコード {{usedCount, number}} / {{maxCount}}枚',
@@ -42,7 +42,7 @@ export default {
     tipLink: 'チップを受け取る',
     history: 'すべての夜を振り返る',
     linerNotes: 'ゲストの好みを知る',
-    export: 'レコード棚を書き出す',
+    export: 'レコード棚をエクスポート',
     staff: 'スタッフと一緒に運営する',
     printer: 'リクエストを印刷する'
   },

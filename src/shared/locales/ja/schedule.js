@@ -1,6 +1,5 @@
 export default {
   title: '受付時間',
-  mode: 'リクエスト受付',
   manual: {
     label: '手動',
     detail: 'キュー画面で開始・停止します。'

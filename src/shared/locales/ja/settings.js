@@ -1,6 +1,5 @@
 export default {
   sections: {
-    cueWindow: 'リクエスト受付',
     guestPage: 'ゲストページ',
     booth: 'ブース',
     app: 'アプリ',
@@ -8,15 +7,13 @@ export default {
   },
   dataSources: {
     title: 'データの提供元',
-    text: 'ジャケット、曲目、試聴はApple Music、Deezer、Discogsから取得しています。各レコードに提供元へのリンクがあります。'
+    text: 'ジャケット、収録曲、試聴はApple Music、Deezer、Discogsから取得しています。各レコードに提供元へのリンクがあります。'
   },
   boothTypes: {
     venue: '店舗ブース',
     dj: 'DJブース'
   },
   offline: 'オフラインです。ブースの設定は接続後に変更できます。',
-  schedule: '受付時間',
-  manual: '手動',
   cap: {
     title: '1人あたりの上限',
     text: 'ゲスト1人がひと晩にリクエストできる数です。パスやキャンセルは数えません。',
@@ -24,13 +21,16 @@ export default {
   },
   noRepeats: '同じレコードは一晩1回',
   noRepeatsDetail: '今夜かけたレコードは受け付けません',
-  printQr: 'QRを印刷',
+  tvDisplay: {
+    title: 'テレビ表示',
+    text: 'テレビやプロジェクターのブラウザでこのリンクを開くと、再生中の曲、次の曲、QRが表示されます。'
+  },
   quietRoom: 'サイレントモード',
   quietRoomDetail: 'ゲストの試聴とチャイムをオフにします',
   notSet: '未設定',
   renameHint: '名前を変えても、印刷済みのQRはそのまま使えます。',
-  export: 'レコード棚を書き出す',
-  exportEmpty: '書き出すレコードがまだありません。',
+  export: 'レコード棚をエクスポート',
+  exportEmpty: 'エクスポートするレコードがまだありません。',
   language: '言語',
   theme: 'テーマ',
   themes: {
@@ -42,7 +42,7 @@ export default {
   signOut: {
     title: 'ログアウトしますか？',
     text: 'この端末にはリクエストや通知が届かなくなります。ブースはそのまま残ります。',
-    unsentEdits_other: '未送信の編集が{{count, number}}件あります。今ログアウトすると失われます。'
+    unsentEdits_other: '未送信の変更が{{count, number}}件あります。今ログアウトすると失われます。'
   },
   accent: {
     title: 'アクセントカラー',
@@ -71,7 +71,6 @@ export default {
   },
   preview: {
     label: 'ゲストページのプレビュー',
-    nowPlaying: '再生中',
     record: 'あなたのレコード',
     tip: 'チップ',
     cue: 'このレコードをリクエスト'

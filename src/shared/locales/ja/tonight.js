@@ -5,7 +5,7 @@ export default {
   played: '再生',
   guests: 'ゲスト',
   hearts: 'ハート',
-  lastNight: '前回のセット · {{date}}',
+  lastNight: '前回の記録 · {{date}}',
   empty: {
     title: 'まだ再生していません',
     text: 'かけたレコードがセットリストに並びます。',
@@ -15,17 +15,17 @@ export default {
     action: '今夜を終了',
     title: '今夜を終了しますか？',
     text: '受付を停止し、ゲストごとのリクエスト回数をリセットします。',
-    waiting_other: 'まだ{{count}}曲が待っています。リクエストしたゲストには終了をお知らせします。',
+    waiting_other: 'まだ{{count}}曲が待機中です。リクエストしたゲストには終了をお知らせします。',
     summaryTitle: '今夜もお疲れさまでした'
   },
   history: {
-    title: 'これまでの夜',
+    title: 'これまでの記録',
     playedCount_other: '{{count, number}}曲再生',
     guestCount_other: 'ゲスト{{count, number}}人',
     emptyTitle: '記録はまだありません',
     emptyText: '終了した夜がここに残ります。',
     lockedTitle: 'すべての夜を記録',
-    lockedText: '無料プランでは最新のセットのみ表示されます。以前の記録も保存されており、Proですべて見られます。'
+    lockedText: '無料プランでは最新の記録のみ表示されます。以前の記録も保存されており、Proですべて見られます。'
   },
   card: {
     recordCount_other: '{{count}}曲',

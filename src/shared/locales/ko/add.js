@@ -1,5 +1,4 @@
 export default {
-  undo: '실행 취소',
   trackCount_other: '{{count, number}}곡',
   sources: {
     apple: 'Apple Music',
@@ -46,8 +45,7 @@ export default {
       text: '아티스트나 앨범 이름으로 검색하면 커버와 수록곡까지 함께 가져와요.'
     },
     empty: {
-      title: '검색 결과가 없어요',
-      text: '검색어를 줄이거나 다른 표기로 찾아보세요.'
+      title: '검색 결과가 없어요'
     },
     offline: {
       title: '오프라인 상태예요',

@@ -5,8 +5,9 @@ export default {
   save: '저장',
   done: '완료',
   delete: '삭제',
-  edit: '편집',
+  edit: '수정',
   retry: '다시 시도',
+  undo: '되돌리기',
   loading: '불러오는 중',
   clearSearch: '검색어 지우기',
   openSettings: '설정 열기',
@@ -28,6 +29,6 @@ export default {
     title: '변경 내용을 버릴까요?',
     text: '입력한 내용이 아직 저장되지 않았어요.',
     confirm: '버리기',
-    cancel: '계속 편집'
+    cancel: '계속 수정'
   }
 }

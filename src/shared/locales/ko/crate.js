@@ -35,7 +35,6 @@ export default {
     bpm: 'BPM'
   },
   status: {
-    playing: '재생 중',
     hidden: '손님에게 숨김',
     readOnly: '읽기 전용'
   },
@@ -100,7 +99,7 @@ export default {
   },
   deletion: {
     title_other: '음반 {{count, number}}장을 삭제할까요?',
-    text_other: '음반 목록과 모든 세트에서 사라지고, 대기 중인 신청곡은 패스돼요. 되돌릴 수 없어요.',
+    text_other: '음반 목록과 모든 세트에서 사라지고, 대기 중인 신청곡은 넘겨요. 되돌릴 수 없어요.',
     confirm_other: '{{count, number}}장 삭제',
     done_other: '음반 {{count, number}}장을 삭제했어요'
   },
@@ -124,7 +123,6 @@ export default {
     shelf: '선반',
     lookupPending: '커버, 연도, 수록곡을 찾고 있어요.',
     unmatched: '일치하는 앨범이 없어 입력한 대로 저장했어요.',
-    findMatch: '직접 찾기',
     editTracks: '수록곡 수정',
     addTracks: '수록곡 추가',
     guests: '손님',
@@ -135,7 +133,7 @@ export default {
     sources: {
       apple: 'Apple Music에서 듣기',
       deezer: 'Deezer 제공 정보',
-      discogs: 'Discogs 제공 정보'
+      discogs: 'Data provided by Discogs'
     },
     manage: '관리',
     chooseMatch: '다른 앨범 정보 선택',

@@ -5,9 +5,8 @@ export default {
   forGuest: '{{nickname}} 님의 신청곡',
   waitingCount_other: '{{count}}곡 대기',
   aboutMinutes: '약 {{minutes}}분',
-  wholeCrate: '전체 음반',
   heartCount_other: '하트 {{count}}개',
-  shelf: '위치 {{location}}',
+  shelf: '선반 {{location}}',
   boothPick: '부스 선곡',
   replied: '답장',
   play: '재생',
@@ -17,7 +16,6 @@ export default {
   more: '더 보기',
   replyPlaceholder: '손님에게 한마디',
   sendAndPass: '보내고 넘기기',
-  undo: '되돌리기',
   playingToast: '‘{{title}}’ 재생 중',
   passedToast: '‘{{title}}’ 넘겼어요',
   moveToTop: '맨 위로',
@@ -44,8 +42,8 @@ export default {
     title: '아직 신청곡이 없어요',
     noneWaiting: '대기 중인 곡이 없어요',
     text: '이 코드를 테이블에 놓아 두세요. 손님이 음반을 골라 신청해요.',
-    needsRecords: '손님은 이 코드로 음반을 골라요. 먼저 음반을 등록해 주세요.',
-    addRecords: '음반 등록하기'
+    needsRecords: '손님은 이 코드로 음반을 골라요. 먼저 음반을 추가해 주세요.',
+    addRecords: '음반 추가하기'
   },
   bpm: {
     title: '실시간 BPM',

@@ -46,8 +46,6 @@ export default {
     skipAll: '출력하지 않고 닫기'
   },
   live: {
-    nowPlaying: '재생 중',
-    nothingPlaying: '재생 중인 음반 없음',
     waiting: '대기',
     waitingCount: '{{waitingCount, number}}곡 대기',
     updated: '{{time}} 기준',

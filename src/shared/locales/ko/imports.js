@@ -10,7 +10,6 @@ export default {
   rowNumber: '{{number}}행',
   set: '세트',
   justMatched: '방금 찾은 음반',
-  recordCount_other: '{{count, number}}장',
   showAll: '{{count, number}}개 모두 보기',
   expiry: 'YouTube에서 받은 이 곡 목록은 {{date}}에 삭제돼요. 음반과 세트는 그대로 남아요.',
   phases: {
@@ -81,7 +80,6 @@ export default {
     title: '직접 추가',
     songText: '‘{{name}}’ 곡이 실린 앨범을 알려 주세요.',
     recordText: '아티스트와 앨범 제목을 입력하면 커버와 수록곡을 찾아 드려요.',
-    submit: '음반 목록에 추가',
     added: '‘{{title}}’ 음반을 추가했어요.'
   },
   history: {

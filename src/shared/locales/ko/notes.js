@@ -4,15 +4,13 @@ export default {
   decade: '연대',
   bpm: 'BPM',
   otherGenres: '기타',
-  decadeName: '{{decade}}년대',
   bpmRange: '{{start}}~{{end}} BPM',
-  recordCount_other: '{{count, number}}장',
   cueCount_other: '신청 {{count, number}}회',
   noValues: '아직 이 정보가 있는 음반이 없어요.',
   mostCued: '많이 신청된 음반',
   noCues: '손님이 신청하기 시작하면 상위 10장이 표시돼요.',
   allTime: '전체 기간',
-  nights: '운영한 밤',
+  nights: '운영일',
   cues: '신청',
   noNights: '첫 밤을 마감하면 추이가 표시돼요.',
   byMonth: '월별 신청',
@@ -21,7 +19,7 @@ export default {
   locked: 'Pro에서는 지난 모든 밤, 전체 추이, 붐비는 시간, 신청된 적 없는 음반, 손님별 통계를 볼 수 있어요.',
   empty: {
     title: '아직 노트가 없어요',
-    text: '음반을 등록하면 장르, 연대, 템포별로 볼 수 있어요.'
+    text: '음반을 추가하면 장르, 연대, 템포별로 볼 수 있어요.'
   },
   guests: {
     title: '손님 통계',

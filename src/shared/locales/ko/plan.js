@@ -23,7 +23,7 @@ export default {
   },
   benefits: {
     crate: '음반, 세트, 가져오기 무제한',
-    venue: '스태프 계정 {{maxCount}}개와 신청곡 티켓 인쇄',
+    venue: '스태프 계정 {{maxCount}}개와 신청서 출력',
     branding: '팁 링크와 나만의 포인트 색상',
     history: '전체 기록, 손님 통계, CSV 내보내기'
   },
@@ -44,9 +44,9 @@ export default {
     linerNotes: '손님의 취향을 알아보세요',
     export: '음반 목록을 내보내세요',
     staff: '스태프와 함께 운영하세요',
-    printer: '신청곡을 티켓으로 받으세요'
+    printer: '신청곡을 종이로 받으세요'
   },
-  readOnlyText: '무료 플랜에서는 먼저 등록한 음반 {{recordCount}}장과 세트 {{setCount}}개만 수정할 수 있어요. 나머지도 신청과 삭제는 할 수 있어요.',
+  readOnlyText: '무료 플랜에서는 먼저 추가한 음반 {{recordCount}}장과 세트 {{setCount}}개만 수정할 수 있어요. 나머지도 신청과 삭제는 할 수 있어요.',
   goPro: 'Pro 시작하기',
   restore: '구매 복원',
   notNow: '나중에',
@@ -73,7 +73,7 @@ export default {
     title: '지워진 것은 없어요',
     records_other: '음반 {{count, number}}장이 읽기 전용이에요',
     sets_other: '세트 {{count, number}}개가 읽기 전용이에요',
-    venue: '지난 기록, 포인트 색상, 팁 링크, 스태프, 인쇄는 일시 중지되고 Pro로 돌아오면 다시 쓸 수 있어요.',
+    venue: '지난 기록, 포인트 색상, 팁 링크, 스태프, 신청서 출력은 일시 중지되고 Pro로 돌아오면 다시 쓸 수 있어요.',
     dj: '지난 기록, 포인트 색상, 팁 링크는 일시 중지되고 Pro로 돌아오면 다시 쓸 수 있어요.'
   }
 }

@@ -1,8 +1,7 @@
 export default {
   title: '신청 시간',
-  mode: '신청 받기',
   manual: {
-    label: '직접 열고 닫기',
+    label: '수동',
     detail: '신청곡 화면에서 직접 열고 닫아요.'
   },
   daily: {

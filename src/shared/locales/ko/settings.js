@@ -1,6 +1,5 @@
 export default {
   sections: {
-    cueWindow: '신청 받기',
     guestPage: '손님 페이지',
     booth: '부스',
     app: '앱',
@@ -15,8 +14,6 @@ export default {
     dj: 'DJ 부스'
   },
   offline: '오프라인이에요. 부스 설정은 연결된 뒤에 바꿀 수 있어요.',
-  schedule: '신청 시간',
-  manual: '수동',
   cap: {
     title: '손님당 신청곡 수',
     text: '손님 한 명이 하룻밤에 신청할 수 있는 곡 수예요. 넘기거나 취소한 신청곡은 세지 않아요.',
@@ -24,7 +21,10 @@ export default {
   },
   noRepeats: '같은 음반은 한 번만',
   noRepeatsDetail: '오늘 밤 튼 음반은 신청받지 않아요',
-  printQr: 'QR 인쇄',
+  tvDisplay: {
+    title: 'TV 화면',
+    text: 'TV나 프로젝터의 브라우저에서 이 링크를 열면 재생 중인 곡, 다음 곡, QR이 표시돼요.'
+  },
   quietRoom: '조용한 공간',
   quietRoomDetail: '손님의 미리 듣기와 알림음을 꺼요',
   notSet: '설정 안 함',
@@ -41,7 +41,7 @@ export default {
   otherBooth: '다른 부스에 초대받았나요?',
   signOut: {
     title: '로그아웃할까요?',
-    text: '이 휴대폰에서는 신청곡과 알림을 받지 않아요. 부스는 그대로 유지돼요.',
+    text: '이 기기에서는 신청곡과 알림을 받지 않아요. 부스는 그대로 유지돼요.',
     unsentEdits_other: '아직 보내지 못한 음반 수정 {{count, number}}건이 있어요. 지금 로그아웃하면 사라져요.'
   },
   accent: {
@@ -71,7 +71,6 @@ export default {
   },
   preview: {
     label: '손님 페이지 미리 보기',
-    nowPlaying: '재생 중',
     record: '내 음반',
     tip: '팁',
     cue: '이 음반 신청하기'

@@ -5,7 +5,7 @@ export default {
   played: '재생',
   guests: '손님',
   hearts: '하트',
-  lastNight: '지난 세트 · {{date}}',
+  lastNight: '최근 기록 · {{date}}',
   empty: {
     title: '아직 튼 음반이 없어요',
     text: '음반을 틀 때마다 세트리스트에 쌓여요.',
@@ -19,13 +19,13 @@ export default {
     summaryTitle: '오늘 밤도 수고하셨어요'
   },
   history: {
-    title: '지난 밤들',
+    title: '지난 기록',
     playedCount_other: '{{count, number}}곡 재생',
     guestCount_other: '손님 {{count, number}}명',
     emptyTitle: '지난 기록이 없어요',
     emptyText: '마감한 밤이 여기에 보관돼요.',
     lockedTitle: '모든 밤의 기록',
-    lockedText: '무료 플랜에서는 최근 세트만 볼 수 있어요. 이전 기록도 보관되며 Pro에서 모두 열려요.'
+    lockedText: '무료 플랜에서는 가장 최근 기록만 볼 수 있어요. 이전 기록도 보관되며 Pro에서 모두 열려요.'
   },
   card: {
     recordCount_other: '{{count}}곡',

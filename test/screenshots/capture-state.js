@@ -1,4 +1,4 @@
-import { expectVisibleText } from '#test/e2e/support/crate.js'
+import { expectVisibleText } from '#test/e2e/support/booth-page.js'
 
 import { captureBoothScreen } from './capture.js'
 
