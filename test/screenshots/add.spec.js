@@ -158,7 +158,14 @@ test('barcode without a camera', async ({ page }) => {
 })
 
 test('choose a match', async ({ page }) => {
-  const { ownerClient, recordIds } = await createTestBooth({ records: [{ artist: 'Coltrane', title: 'John', bpm: 96, enrichmentStatus: 'unmatched' }] })
+  const { ownerClient, recordIds } = await createTestBooth({
+    records: [{
+      artist: 'Coltrane',
+      title: 'John',
+      bpm: 96,
+      enrichmentStatus: 'unmatched'
+    }]
+  })
   await openBooth({ page, account: ownerClient, path: `/records/${recordIds[0]}` })
   await page.getByRole('button', { name: 'Choose a different match' }).click()
   await captureState({ page, name: 'add-match-results', expectedText: 'A Love Supreme' })

@@ -74,9 +74,17 @@ test('a new free booth', async ({ page }) => {
 test('the longest names, offline', async ({ page }) => {
   const longText = 'The Rise and Fall of Ziggy Stardust and the Spiders from Mars'
   const tracks = [{ position: 'A1', title: longText, durationSec: 300 }]
-  const records = [1, 2, 3].map((number) => ({ artist: `${longText} ${number}`, title: longText, bpm: 120, shelfLocation: 'Back wall, third row', tracks }))
+  const records = [1, 2, 3].map((number) => ({
+    artist: `${longText} ${number}`,
+    title: longText,
+    bpm: 120,
+    shelfLocation: 'Back wall, third row',
+    tracks
+  }))
   const { boothId, ownerClient, recordIds } = await createOpenBooth({ records })
-  const cues = await Promise.all(recordIds.map((recordId) => cueRecord({ boothId, recordId, trackPosition: 'A1', nickname: 'W'.repeat(24), note: 'x'.repeat(280) })))
+  const cues = await Promise.all(recordIds.map((recordId) => (
+    cueRecord({ boothId, recordId, trackPosition: 'A1', nickname: 'W'.repeat(24), note: 'x'.repeat(280) })
+  )))
   await ownerClient.playCue({ cueId: cues[0].cueId })
   await openBooth({ page, account: ownerClient, path: '/liner-notes' })
   await page.getByText('Go deeper').scrollIntoViewIfNeeded()

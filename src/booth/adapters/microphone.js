@@ -8,7 +8,12 @@ const BUFFERS_PER_SECOND = 20
 const PERMISSION_STATES = { Granted: 'granted', Denied: 'denied', Undetermined: 'undetermined' }
 
 // The `record` category would silence other apps, and without A2DP it would take their Bluetooth output.
-const MIXING_SESSION = { iosCategory: 'playAndRecord', iosMode: 'default', iosOptions: ['mixWithOthers', 'defaultToSpeaker', 'allowBluetoothA2DP', 'allowAirPlay'], iosAllowHaptics: true }
+const MIXING_SESSION = {
+  iosCategory: 'playAndRecord',
+  iosMode: 'default',
+  iosOptions: ['mixWithOthers', 'defaultToSpeaker', 'allowBluetoothA2DP', 'allowAirPlay'],
+  iosAllowHaptics: true
+}
 
 function createMicrophoneError (cause) {
   return createCodedError({ code: ERROR_CODES.MICROPHONE_UNAVAILABLE, message: `AudioRecorder failed: ${cause.message}` })

@@ -8,7 +8,13 @@ import { ANDROID_NOTIFICATION_DEFAULTS } from './notifications.js'
 
 async function displayContent ({ content }) {
   // The lock screen hides notifications of lower importance by default. The channel has no sound.
-  const channelId = await notifee.createChannel({ id: 'session', name: content.channelName, importance: AndroidImportance.DEFAULT, vibration: false, badge: false })
+  const channelId = await notifee.createChannel({
+    id: 'session',
+    name: content.channelName,
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
+    badge: false
+  })
   await notifee.displayNotification({
     id: 'session',
     ...getOngoingNotificationText(content),

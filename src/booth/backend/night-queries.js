@@ -16,15 +16,30 @@ export function getSessionsQuery (boothId) {
 }
 
 export function getThreadsQuery (boothId) {
-  return { path: getBoothPath(boothId, 'guests'), filters: [['lastMessageAt', '!=', null]], order: [['lastMessageAt', 'desc']], maxCount: MAX_THREAD_COUNT }
+  return {
+    path: getBoothPath(boothId, 'guests'),
+    filters: [['lastMessageAt', '!=', null]],
+    order: [['lastMessageAt', 'desc']],
+    maxCount: MAX_THREAD_COUNT
+  }
 }
 
 export function getMessagesQuery ({ boothId, guestId }) {
-  return { path: getBoothPath(boothId, 'messages'), filters: [['guestId', '==', guestId]], order: [['createdAt', 'desc']], maxCount: MAX_MESSAGE_COUNT }
+  return {
+    path: getBoothPath(boothId, 'messages'),
+    filters: [['guestId', '==', guestId]],
+    order: [['createdAt', 'desc']],
+    maxCount: MAX_MESSAGE_COUNT
+  }
 }
 
 export function getMostCuedQuery (boothId) {
-  return { path: getBoothPath(boothId, 'recordStats'), filters: [['cueCount', '>', 0]], order: [['cueCount', 'desc']], maxCount: MAX_RECORD_STATS_COUNT }
+  return {
+    path: getBoothPath(boothId, 'recordStats'),
+    filters: [['cueCount', '>', 0]],
+    order: [['cueCount', 'desc']],
+    maxCount: MAX_RECORD_STATS_COUNT
+  }
 }
 
 export function getTopGuestsQuery (boothId) {

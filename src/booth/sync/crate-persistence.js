@@ -14,7 +14,10 @@ export const SAVE_DELAY_MS = 2000
  * or write it is reported and never thrown.
  */
 export async function startCratePersistence ({ store, adapters: { storage, crashReporter }, boothId, signal }) {
-  const caches = COLLECTION_NAMES.map((collectionName) => ({ collectionName, ...createCollectionCache({ storage, boothId, collectionName, signal }) }))
+  const caches = COLLECTION_NAMES.map((collectionName) => ({
+    collectionName,
+    ...createCollectionCache({ storage, boothId, collectionName, signal })
+  }))
   let previousSave = Promise.resolve()
   let saveTimer = null
   let savedCrate = null

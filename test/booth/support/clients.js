@@ -32,7 +32,13 @@ export async function createOwnerClient (boothFields) {
   const client = createClient()
   const credentials = { email: `${randomUUID()}@cueslip.test`, password: randomUUID() }
   await createUserWithEmailAndPassword(client.firebase.auth, credentials.email, credentials.password)
-  const { boothId } = await client.backend.callFunction('createBooth', { name: 'Side B', type: 'venue', language: 'en', timeZone: 'UTC', ...boothFields })
+  const { boothId } = await client.backend.callFunction('createBooth', {
+    name: 'Side B',
+    type: 'venue',
+    language: 'en',
+    timeZone: 'UTC',
+    ...boothFields
+  })
   await client.backend.auth.refreshToken()
   return { ...client, ...credentials, boothId }
 }

@@ -28,7 +28,10 @@ async function renderFirstCards ({ pdfBytes, columnCount }) {
   }))
 }
 
-for (const { layout, paper, columnCount } of [{ layout: 'Poster', paper: 'A4', columnCount: 1 }, { layout: 'Table cards', paper: 'Letter', columnCount: 2 }]) {
+for (const { layout, paper, columnCount } of [
+  { layout: 'Poster', paper: 'A4', columnCount: 1 },
+  { layout: 'Table cards', paper: 'Letter', columnCount: 2 }
+]) {
   test(`${layout} on ${paper} is one PDF page whose code opens the guest page`, async ({ page }, testInfo) => {
     const booth = await createTestBooth()
     await openPrintPage({ page, booth, layout, paper })

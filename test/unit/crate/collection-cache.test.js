@@ -47,7 +47,11 @@ test('records of the largest size stay under the size limit of a value', async (
   expect(Math.max(...[...storage.valuesByKey.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(ANDROID_MAX_VALUE_BYTES)
 })
 
-test.each(['{"schemaVersion":1,"val', '{"value":[null]}', '{"value":7}'])('the corrupt chunk %s keeps the other records and restarts the download', async (value) => {
+test.each([
+  '{"schemaVersion":1,"val',
+  '{"value":[null]}',
+  '{"value":7}'
+])('the corrupt chunk %s keeps the other records and restarts the download', async (value) => {
   const { storage, collection } = await createWrittenCache()
   storage.valuesByKey.set('booths/booth/records/0', value)
 
@@ -86,7 +90,11 @@ test('the next write includes a change that a full disk refused', async () => {
 test('nothing is written after the signal aborts', async () => {
   const storage = createFakeStorage()
 
-  await createCache({ storage, signal: AbortSignal.abort() }).writeCollection({ documents: createNumberedRecords(1), syncedUntilMs: 1, isComplete: true })
+  await createCache({ storage, signal: AbortSignal.abort() }).writeCollection({
+    documents: createNumberedRecords(1),
+    syncedUntilMs: 1,
+    isComplete: true
+  })
 
   expect(await storage.getAllKeys()).toEqual([])
 })

@@ -65,7 +65,10 @@ test('the longest texts stay within the 4 KB that ActivityKit accepts', () => {
 })
 
 test('the Android notification shows the same values', () => {
-  expect(getOngoingNotificationText(createContent({ isOnline: false }))).toEqual({ title: 'Dreams · Fleetwood Mac', body: '6 waiting · Updated 22:41' })
+  expect(getOngoingNotificationText(createContent({ isOnline: false }))).toEqual({
+    title: 'Dreams · Fleetwood Mac',
+    body: '6 waiting · Updated 22:41'
+  })
 })
 
 test('markup in a title stays text in the Android notification', () => {

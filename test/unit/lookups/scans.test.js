@@ -2,7 +2,13 @@ import { expect, test } from 'vitest'
 
 import { barcodeScanned, failedScansRequeued, scannerClosed, scansRestored, scansSlice } from '#booth/store/scans.js'
 
-const SCANS_OF_EVERY_STATUS = ['queued', 'failed', 'added', 'duplicate', 'unmatched'].map((status, index) => ({ barcode: `barcode-${index}`, status }))
+const SCANS_OF_EVERY_STATUS = [
+  'queued',
+  'failed',
+  'added',
+  'duplicate',
+  'unmatched'
+].map((status, index) => ({ barcode: `barcode-${index}`, status }))
 
 function reduceScans (...actions) {
   return actions.reduce(scansSlice.reducer, undefined).scans

@@ -25,7 +25,12 @@ test('returning to the current tab keeps its filters', () => {
 })
 
 test('a screen reported closed twice closes once', () => {
-  expect(getPathsAfter([openPath('/inbox'), openPath('/inbox/guest'), screenClosed('screen-2'), screenClosed('screen-2')])).toEqual(['/cue', '/inbox'])
+  expect(getPathsAfter([
+    openPath('/inbox'),
+    openPath('/inbox/guest'),
+    screenClosed('screen-2'),
+    screenClosed('screen-2')
+  ])).toEqual(['/cue', '/inbox'])
 })
 
 test('going back never closes the root', () => {

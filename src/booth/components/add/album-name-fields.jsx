@@ -10,8 +10,22 @@ export function AlbumNameFields ({ form: { control, setFocus }, autoFocus = fals
 
   return (
     <>
-      <FormField {...fieldProps} name='artist' label={t('add.typeIn.artist')} autoFocus={autoFocus} enterKeyHint='next' onSubmitEditing={() => setFocus('title')} />
-      <FormField {...fieldProps} name='title' label={t('add.typeIn.albumTitle')} hintText={titleHintText} enterKeyHint='done' onSubmitEditing={() => onSubmit()} />
+      <FormField
+        {...fieldProps}
+        name='artist'
+        label={t('add.typeIn.artist')}
+        autoFocus={autoFocus}
+        enterKeyHint='next'
+        onSubmitEditing={() => setFocus('title')}
+      />
+      <FormField
+        {...fieldProps}
+        name='title'
+        label={t('add.typeIn.albumTitle')}
+        hintText={titleHintText}
+        enterKeyHint='done'
+        onSubmitEditing={() => onSubmit()}
+      />
     </>
   )
 }

@@ -25,10 +25,14 @@ function getAlbumProvider (album) {
 
 function SearchPlaceholder ({ search, fallbackAction }) {
   const { t } = useTranslation()
-  if (!search.isOnline) return <EmptyState icon='wifi-off' title={t('add.search.offline.title')} text={t('add.search.offline.text')}>{fallbackAction}</EmptyState>
+  if (!search.isOnline) {
+    return <EmptyState icon='wifi-off' title={t('add.search.offline.title')} text={t('add.search.offline.text')}>{fallbackAction}</EmptyState>
+  }
   if (!search.hasText) return <EmptyState icon='album' title={t('add.search.start.title')} text={t('add.search.start.text')} />
   if (search.isLoading) return <SkeletonRows />
-  if (!search.error) return <EmptyState icon='magnify-close' title={t('add.search.empty.title')} text={t('crate.noResults.text')}>{fallbackAction}</EmptyState>
+  if (!search.error) {
+    return <EmptyState icon='magnify-close' title={t('add.search.empty.title')} text={t('crate.noResults.text')}>{fallbackAction}</EmptyState>
+  }
   return (
     <EmptyState icon='alert-circle-outline' title={t('add.search.failed')} text={getErrorText({ t, error: search.error })}>
       <Button variant='primary' label={t('common.retry')} onPress={() => search.refetch()} />
@@ -64,7 +68,9 @@ export function CatalogSearch ({ initialText = '', fallbackAction, renderAlbum }
     const isFirstOfProvider = providers[index] !== providers[index - 1]
     return (
       <>
-        {isFirstOfProvider && <AppText variant='label' color='textMuted' role='heading' style={styles.provider}>{t(`add.sources.${providers[index]}`)}</AppText>}
+        {isFirstOfProvider && (
+          <AppText variant='label' color='textMuted' role='heading' style={styles.provider}>{t(`add.sources.${providers[index]}`)}</AppText>
+        )}
         {renderAlbum(album)}
       </>
     )

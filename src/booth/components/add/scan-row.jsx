@@ -82,7 +82,9 @@ function BarcodeScanRow ({ scan: { barcode, status }, onRetry, onRemove }) {
 
 export const ScanRow = memo(function ScanRow ({ scan, onRetry, onRemove }) {
   // An unmatched barcode gets its record when the owner types the album in.
-  const record = useSelector((state) => scan.status === 'unmatched' ? selectRecordByBarcode(state, scan.barcode) : selectRecordById(state, scan.recordId))
+  const record = useSelector((state) => scan.status === 'unmatched'
+    ? selectRecordByBarcode(state, scan.barcode)
+    : selectRecordById(state, scan.recordId))
   if (record) return <RecordScanRow scan={scan} record={record} onRemove={onRemove} />
   const isRecordDeleted = Boolean(scan.recordId)
   return isRecordDeleted ? null : <BarcodeScanRow scan={scan} onRetry={onRetry} onRemove={onRemove} />

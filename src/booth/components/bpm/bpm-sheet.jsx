@@ -35,14 +35,30 @@ export function BpmSheet ({ isOpen, roomBpm, onClose }) {
       <LivePanel>
         <LiveLabel text={t('cue.bpm.listening')} />
         <View style={styles.reading}>
-          <Button label='÷2' aria-label={t('cue.bpm.halve')} isDisabled={bpm === null || multiplier < 1} onPress={() => setMultiplier(multiplier / 2)} />
+          <Button
+            label='÷2'
+            aria-label={t('cue.bpm.halve')}
+            isDisabled={bpm === null || multiplier < 1}
+            onPress={() => setMultiplier(multiplier / 2)}
+          />
           <AppText variant='hero' testID='bpm-reading'>{formatBpmReading(bpm)}</AppText>
-          <Button label='×2' aria-label={t('cue.bpm.double')} isDisabled={bpm === null || multiplier > 1} onPress={() => setMultiplier(multiplier * 2)} />
+          <Button
+            label='×2'
+            aria-label={t('cue.bpm.double')}
+            isDisabled={bpm === null || multiplier > 1}
+            onPress={() => setMultiplier(multiplier * 2)}
+          />
         </View>
       </LivePanel>
       <AppText variant='secondary' color='textMuted'>{t('cue.bpm.privacy')}</AppText>
       {isOwner && playingCue && (
-        <Button label={t('cue.bpm.save', { title: playingCue.title })} variant='primary' size='large' isDisabled={bpm === null} onPress={() => closeThenRun(saveBpm)} />
+        <Button
+          label={t('cue.bpm.save', { title: playingCue.title })}
+          variant='primary'
+          size='large'
+          isDisabled={bpm === null}
+          onPress={() => closeThenRun(saveBpm)}
+        />
       )}
       <Button label={t('cue.bpm.stop')} icon='microphone-off' onPress={() => closeThenRun(stopListening)} />
     </Sheet>

@@ -29,7 +29,16 @@ export function ChipGroup ({ label, isLabelHidden = false, options, value, onCha
       <View role='radiogroup' aria-label={label} style={styles.options}>
         {options.map((option) => {
           const isSelected = option.value === value
-          return <Chip key={String(option.value)} role='radio' aria-checked={isSelected} label={option.label} isSelected={isSelected} onPress={() => onChange(option.value)} />
+          return (
+            <Chip
+              key={String(option.value)}
+              role='radio'
+              aria-checked={isSelected}
+              label={option.label}
+              isSelected={isSelected}
+              onPress={() => onChange(option.value)}
+            />
+          )
         })}
       </View>
     </View>

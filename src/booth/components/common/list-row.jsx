@@ -45,7 +45,14 @@ export function CheckMark ({ isChecked }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm
+  },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.md },
   shrinking: { flexShrink: 1, minWidth: 0 },

@@ -13,7 +13,13 @@ export function OptionCards ({ label, values, selectedValue, onChange, renderCar
       {values.map((value) => {
         const isSelected = value === selectedValue
         return (
-          <Touchable key={value} role='radio' aria-checked={isSelected} style={[styles.card, isSelected && styles.selectedCard]} onPress={() => onChange(value)}>
+          <Touchable
+            key={value}
+            role='radio'
+            aria-checked={isSelected}
+            style={[styles.card, isSelected && styles.selectedCard]}
+            onPress={() => onChange(value)}
+          >
             {renderCard({ value, color: isSelected ? 'text' : 'textMuted' })}
           </Touchable>
         )

@@ -9,8 +9,18 @@ export function ProgressGauge ({ label, progress }) {
   const styles = useStyles()
   const filledCount = Math.floor(progress * SEGMENT_COUNT)
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.round(progress * 100)} style={styles.gauge}>
-      {Array.from({ length: SEGMENT_COUNT }, (_, index) => <View key={index} style={[styles.segment, index < filledCount && styles.filledSegment]} />)}
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(progress * 100)}
+      style={styles.gauge}
+    >
+      {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
+        <View key={index} style={[styles.segment, index < filledCount && styles.filledSegment]} />
+      ))}
     </View>
   )
 }

@@ -66,14 +66,30 @@ export function Sheet ({ isOpen, isPending = false, title, eyebrow, onClose, onH
       onBackButtonPress={handleDismiss}
       onModalHide={handleModalHide}
     >
-      <KeyboardAvoidingView testID='sheet' behavior='padding' style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]} onAccessibilityEscape={handleDismiss}>
-        <ScrollView keyboardShouldPersistTaps='handled' bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
+      <KeyboardAvoidingView
+        testID='sheet'
+        behavior='padding'
+        style={[styles.sheet, { maxHeight: height - insets.top - SPACE.xl }]}
+        onAccessibilityEscape={handleDismiss}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          bounces={false}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
           <View style={styles.header}>
             <View style={styles.titles}>
               {Boolean(eyebrow) && <AppText variant='label' color='textMuted'>{eyebrow}</AppText>}
               <AppText variant='title' role='heading' numberOfLines={3}>{title}</AppText>
             </View>
-            <IconButton icon='close' label={t('common.close')} color='textMuted' isDisabled={isPending} style={styles.closeButton} onPress={onClose} />
+            <IconButton
+              icon='close'
+              label={t('common.close')}
+              color='textMuted'
+              isDisabled={isPending}
+              style={styles.closeButton}
+              onPress={onClose}
+            />
           </View>
           {children}
         </ScrollView>

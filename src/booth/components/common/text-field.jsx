@@ -14,7 +14,19 @@ import { Icon } from './icon.jsx'
  * A labelled input with its error below it. graphemeLimit shows a counter; it does not cut the text, since that
  * would break a Korean or Japanese syllable that is still being composed.
  */
-export function TextField ({ label, isLabelHidden = false, value, errorText, hintText, graphemeLimit, icon, trailing, style, onBlur, ...inputProps }) {
+export function TextField ({
+  label,
+  isLabelHidden = false,
+  value,
+  errorText,
+  hintText,
+  graphemeLimit,
+  icon,
+  trailing,
+  style,
+  onBlur,
+  ...inputProps
+}) {
   const styles = useStyles()
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)

@@ -22,7 +22,15 @@ export function TextRow ({ title, detail, detailColor = 'textMuted', leading, tr
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
   texts: { flex: 1 },
   trailing: { alignItems: 'flex-end', gap: SPACE.xs }
 }))

@@ -54,11 +54,28 @@ const TOAST_CONFIG = {
 /** The host mounted last shows the toasts, so a Sheet mounts its own to draw above its backdrop. */
 export function ToastHost ({ position = 'bottom' }) {
   const insets = useSafeAreaInsets()
-  return <Toast type='message' config={TOAST_CONFIG} position={position} topOffset={insets.top + SPACE.lg} bottomOffset={insets.bottom + TAB_BAR_CLEARANCE} />
+  return (
+    <Toast
+      type='message'
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + SPACE.lg}
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  )
 }
 
 const useStyles = createStylesHook((colors) => ({
-  toast: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, width: '92%', maxWidth: 480, minHeight: 48, paddingHorizontal: SPACE.lg, backgroundColor: colors.selection },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    width: '92%',
+    maxWidth: 480,
+    minHeight: 48,
+    paddingHorizontal: SPACE.lg,
+    backgroundColor: colors.selection
+  },
   text: { flex: 1, paddingVertical: SPACE.sm },
   action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACE.sm }
 }))

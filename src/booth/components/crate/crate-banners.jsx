@@ -25,7 +25,13 @@ export function SyncBanner ({ offlineText }) {
 
   if (refusedCount > 0) return <Banner tone='error' text={t('crate.sync.refused', { count: refusedCount })} {...reviewProps} />
   if (pendingEdits.length > 0 && (!isOnline || nowMs - pendingEdits[0].queuedAtMs > SLOW_EDIT_MS)) {
-    return <Banner icon='cloud-upload-outline' text={t(isOnline ? 'crate.sync.sending' : 'crate.sync.waiting', { count: pendingEdits.length })} {...reviewProps} />
+    return (
+      <Banner
+        icon='cloud-upload-outline'
+        text={t(isOnline ? 'crate.sync.sending' : 'crate.sync.waiting', { count: pendingEdits.length })}
+        {...reviewProps}
+      />
+    )
   }
   return isOnline ? null : <Banner icon='cloud-off-outline' text={offlineText ?? t('crate.sync.offline')} />
 }

@@ -18,7 +18,11 @@ export function CratePlaceholder ({ children }) {
   if (isOnline && !syncError) return <SkeletonRows />
   return (
     <ScreenScroll>
-      <EmptyState icon='cloud-off-outline' title={t('crate.notLoaded.title')} text={t(isOnline ? 'crate.notLoaded.error' : 'crate.notLoaded.offline')} />
+      <EmptyState
+        icon='cloud-off-outline'
+        title={t('crate.notLoaded.title')}
+        text={t(isOnline ? 'crate.notLoaded.error' : 'crate.notLoaded.offline')}
+      />
     </ScreenScroll>
   )
 }

@@ -25,7 +25,9 @@ export const CrateRow = memo(function CrateRow ({ record, query, isChecked, onPr
   const matchedTrack = query ? getMatchedTrack({ record, query }) : null
   const detail = formatDetails(matchedTrack ? [`${matchedTrack.position} ${matchedTrack.title}`, record.artist] : [record.artist, record.year])
   // In a compact pane the check box takes the width of the captions.
-  const captions = isCompact && isSelectable ? [] : [record.bpm && t('common.bpm', { bpm: Math.round(record.bpm) }), record.shelfLocation].filter(Boolean)
+  const captions = isCompact && isSelectable
+    ? []
+    : [record.bpm && t('common.bpm', { bpm: Math.round(record.bpm) }), record.shelfLocation].filter(Boolean)
   const statuses = [
     isPlaying && { icon: 'volume-high', color: 'accentText', label: t('cue.nowPlaying') },
     !record.isAvailable && { icon: 'eye-off-outline', color: 'textMuted', label: t('crate.status.hidden') },

@@ -64,7 +64,14 @@ export function IndexScrubber ({ sections, onSelect }) {
         onResponderTerminate={() => setIsDragging(false)}
       >
         {sections.map(({ label }, index) => index % labelStep === 0 && (
-          <AppText key={label} variant='caption' color='textMuted' isCentered allowFontScaling={false} style={[styles.label, { top: (index + 0.5) * sectionHeight - LABEL_HEIGHT / 2 }]}>
+          <AppText
+            key={label}
+            variant='caption'
+            color='textMuted'
+            isCentered
+            allowFontScaling={false}
+            style={[styles.label, { top: (index + 0.5) * sectionHeight - LABEL_HEIGHT / 2 }]}
+          >
             {label}
           </AppText>
         ))}

@@ -23,7 +23,14 @@ function FilterChips ({ listParams: { genre, decade, bpm }, setListParams }) {
   return (
     <ButtonRow style={styles.filters}>
       {filters.map(({ label, removal }) => (
-        <Chip key={label} icon='close' label={label} aria-label={t('crate.list.removeFilter', { label })} isSelected onPress={() => setListParams(removal)} />
+        <Chip
+          key={label}
+          icon='close'
+          label={label}
+          aria-label={t('crate.list.removeFilter', { label })}
+          isSelected
+          onPress={() => setListParams(removal)}
+        />
       ))}
     </ButtonRow>
   )
@@ -34,12 +41,26 @@ export function ListToolbar ({ view: { listParams, setListParams }, searchAccess
   const sortOptions = SORT_NAMES.map((sortName) => ({ value: sortName, label: t(`crate.sorts.${sortName}`) }))
   return (
     <View>
-      <SearchField label={t('crate.list.search')} value={listParams.query} trailing={searchAccessory} style={styles.search} onChangeText={(query) => setListParams({ query })} />
+      <SearchField
+        label={t('crate.list.search')}
+        value={listParams.query}
+        trailing={searchAccessory}
+        style={styles.search}
+        onChangeText={(query) => setListParams({ query })}
+      />
       <View style={styles.sortRow}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.sorts}>
-          <ChipGroup label={t('crate.list.sortBy')} isLabelHidden options={sortOptions} value={listParams.sort} onChange={(sort) => setListParams({ sort })} />
+          <ChipGroup
+            label={t('crate.list.sortBy')}
+            isLabelHidden
+            options={sortOptions}
+            value={listParams.sort}
+            onChange={(sort) => setListParams({ sort })}
+          />
         </ScrollView>
-        {onStartSelection && <IconButton icon='checkbox-multiple-marked-outline' label={t('crate.selection.start')} color='textMuted' onPress={onStartSelection} />}
+        {onStartSelection && (
+          <IconButton icon='checkbox-multiple-marked-outline' label={t('crate.selection.start')} color='textMuted' onPress={onStartSelection} />
+        )}
       </View>
       <FilterChips listParams={listParams} setListParams={setListParams} />
     </View>

@@ -7,5 +7,7 @@ export function SelectAllButton ({ records, selection: { selectedIds, setSelecte
   const { t } = useTranslation()
   const hasAll = selectedIds.size > 0 && records.every((record) => selectedIds.has(record.id))
   const getNextIds = () => hasAll ? [] : [...selectedIds, ...records.map((record) => record.id)]
-  return <Button size='small' label={t(hasAll ? 'crate.selection.none' : 'crate.selection.all')} onPress={() => setSelectedIds(new Set(getNextIds()))} />
+  return (
+    <Button size='small' label={t(hasAll ? 'crate.selection.none' : 'crate.selection.all')} onPress={() => setSelectedIds(new Set(getNextIds()))} />
+  )
 }

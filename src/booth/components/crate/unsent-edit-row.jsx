@@ -70,7 +70,14 @@ export function UnsentEditRow ({ edit }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
   texts: { flex: 1, gap: 2, paddingTop: 2 },
   refusal: { gap: SPACE.sm, paddingTop: SPACE.xs }
 }))

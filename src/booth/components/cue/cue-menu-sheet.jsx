@@ -31,7 +31,11 @@ export function CueMenuSheet ({ cue, onMute, ...sheetProps }) {
     cueIndex > 1 && { label: t('cue.moveUp'), icon: 'arrow-up', onPress: () => moveToIndex(cueIndex - 1) },
     canMoveDown && { label: t('cue.moveDown'), icon: 'arrow-down', onPress: () => moveToIndex(cueIndex + 1) },
     isOwner && { label: t('cue.openRecord'), icon: 'album', onPress: () => navigate(generatePath(PATHS.record, { recordId })) },
-    guestId && { label: t('cue.messageGuest', { nickname }), icon: 'message-outline', onPress: () => navigate(generatePath(PATHS.thread, { guestId })) },
+    guestId && {
+      label: t('cue.messageGuest', { nickname }),
+      icon: 'message-outline',
+      onPress: () => navigate(generatePath(PATHS.thread, { guestId }))
+    },
     guestId && isOwner && { label: t('inbox.muteGuest', { nickname }), icon: 'account-cancel-outline', color: 'error', onPress: onMute }
   ]
   return <MenuSheet eyebrow={cue.artist} title={getCueTitle(cue)} items={items} {...sheetProps} />

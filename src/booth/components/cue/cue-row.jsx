@@ -82,7 +82,13 @@ export const CueRow = memo(function CueRow ({ cue: waitingCue, isExpanded, onExp
           <Button label={t('cue.play')} icon='play' variant='primary' isDisabled={isDisabled} style={styles.playButton} onPress={handlePlay} />
           <Button label={t('cue.pass')} isDisabled={isDisabled} onPress={() => dispatch(passCue(cue))} />
           {Boolean(cue.guestId) && <Button label={t('cue.reply')} isDisabled={isDisabled} onPress={() => onOpenSheet({ name: 'reply', cue })} />}
-          <IconButton icon='dots-horizontal' label={t('cue.more')} isOutlined isDisabled={isDisabled} onPress={() => onOpenSheet({ name: 'menu', cue })} />
+          <IconButton
+            icon='dots-horizontal'
+            label={t('cue.more')}
+            isOutlined
+            isDisabled={isDisabled}
+            onPress={() => onOpenSheet({ name: 'menu', cue })}
+          />
         </ButtonRow>
       )}
     </Animated.View>
@@ -90,7 +96,14 @@ export const CueRow = memo(function CueRow ({ cue: waitingCue, isExpanded, onExp
 })
 
 const useStyles = createStylesHook((colors) => ({
-  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.background },
+  row: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background
+  },
   firstLine: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingRight: SPACE.sm },
   texts: { flex: 1 },

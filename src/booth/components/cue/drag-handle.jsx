@@ -19,7 +19,15 @@ export function DragHandle ({ isDisabled, onDragStart }) {
   }
 
   return (
-    <Pressable aria-hidden focusable={false} testID='drag-handle' disabled={isDisabled} delayLongPress={DRAG_DELAY_MS} style={styles.handle} onLongPress={handleLongPress}>
+    <Pressable
+      aria-hidden
+      focusable={false}
+      testID='drag-handle'
+      disabled={isDisabled}
+      delayLongPress={DRAG_DELAY_MS}
+      style={styles.handle}
+      onLongPress={handleLongPress}
+    >
       <Icon name='drag-vertical' color='textMuted' />
     </Pressable>
   )

@@ -55,8 +55,12 @@ export function NowPlayingCard ({ cue, bpmReadout }) {
         <View accessible aria-live='polite' style={styles.fill}>
           <AppText variant='headline' numberOfLines={2}>{getCueTitle(cue)}</AppText>
           <AppText variant='secondary' numberOfLines={1}>{cue.artist}</AppText>
-          {Boolean(cue.trackTitle) && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{formatDetails([cue.title, cue.trackPosition])}</AppText>}
-          {Boolean(cue.guestId) && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{t('cue.forGuest', { nickname: cue.nickname })}</AppText>}
+          {Boolean(cue.trackTitle) && (
+            <AppText variant='secondary' color='textMuted' numberOfLines={1}>{formatDetails([cue.title, cue.trackPosition])}</AppText>
+          )}
+          {Boolean(cue.guestId) && (
+            <AppText variant='secondary' color='textMuted' numberOfLines={1}>{t('cue.forGuest', { nickname: cue.nickname })}</AppText>
+          )}
         </View>
       </View>
       <View style={styles.line}>

@@ -23,19 +23,31 @@ export function QueueSummary ({ cues }) {
   const isOwner = useSelector(selectIsOwner)
   const { activeSetId } = useSelector(selectBooth)
   const openSet = useSelector((state) => selectSetById(state, activeSetId))
-  const summaryText = formatDetails([t('cue.waitingCount', { count: cues.length }), t('cue.aboutMinutes', { minutes: getQueueDurationMinutes(cues) })])
+  const summaryText = formatDetails([
+    t('cue.waitingCount', { count: cues.length }),
+    t('cue.aboutMinutes', { minutes: getQueueDurationMinutes(cues) })
+  ])
   useAnnouncement(summaryText)
   const setLabel = <AppText variant='label' color='textMuted' numberOfLines={1}>{openSet?.name ?? t('crate.sets.wholeCrate')}</AppText>
 
   return (
     <View style={styles.summary}>
       <AppText variant='label' color='textMuted' aria-live='polite'>{summaryText}</AppText>
-      {isOwner ? <Touchable hitSlop={SET_BUTTON_HIT_SLOP} style={styles.setButton} onPress={() => navigate(PATHS.sets)}>{setLabel}</Touchable> : setLabel}
+      {isOwner
+        ? <Touchable hitSlop={SET_BUTTON_HIT_SLOP} style={styles.setButton} onPress={() => navigate(PATHS.sets)}>{setLabel}</Touchable>
+        : setLabel}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    padding: SPACE.lg,
+    paddingBottom: SPACE.xs
+  },
   setButton: { flexShrink: 1 }
 })

@@ -36,8 +36,22 @@ export function ReplySheet ({ cue, isOpen, onClose }) {
     <Sheet isOpen={isOpen} eyebrow={getCueTitle(cue)} title={t('cue.reply')} onClose={onClose}>
       <CueNote author={cue.nickname} text={cue.note} />
       <QuickReplies names={QUICK_REPLY_NAMES} guestLanguage={guest?.language} onSelect={setReply} />
-      <TextField label={t('cue.reply')} placeholder={t('cue.replyPlaceholder')} isLabelHidden multiline graphemeLimit={TEXT_LIMITS.reply} value={reply} onChangeText={setReply} />
-      <SubmitFooter label={t('inbox.send')} error={error} isPending={isPending} isDisabled={isInvalid} onPress={() => submitReply({ shouldPass: false })} />
+      <TextField
+        label={t('cue.reply')}
+        placeholder={t('cue.replyPlaceholder')}
+        isLabelHidden
+        multiline
+        graphemeLimit={TEXT_LIMITS.reply}
+        value={reply}
+        onChangeText={setReply}
+      />
+      <SubmitFooter
+        label={t('inbox.send')}
+        error={error}
+        isPending={isPending}
+        isDisabled={isInvalid}
+        onPress={() => submitReply({ shouldPass: false })}
+      />
       <Button label={t('cue.sendAndPass')} isDisabled={isInvalid || isPending} onPress={() => submitReply({ shouldPass: true })} />
     </Sheet>
   )

@@ -18,7 +18,15 @@ export function WindowToggle ({ isOpen, toggleWindow }) {
   const isOnline = useSelector(selectIsOnline)
   const color = isOpen ? 'success' : 'textMuted'
   return (
-    <Touchable role='switch' aria-checked={isOpen} aria-label={t('cue.window.label')} isDisabled={!isOnline} hitSlop={SPACE.xs} style={styles.toggle} onPress={toggleWindow}>
+    <Touchable
+      role='switch'
+      aria-checked={isOpen}
+      aria-label={t('cue.window.label')}
+      isDisabled={!isOnline}
+      hitSlop={SPACE.xs}
+      style={styles.toggle}
+      onPress={toggleWindow}
+    >
       <StatusDot color={color} />
       <AppText variant='button' color={color} maxFontSizeMultiplier={1.2}>{t(isOpen ? 'cue.window.open' : 'cue.window.closed')}</AppText>
     </Touchable>
@@ -37,5 +45,13 @@ export function WindowBanner ({ isOpen, toggleWindow }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 36, paddingHorizontal: 14, borderWidth: 1, borderColor: colors.outline }
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.outline
+  }
 }))

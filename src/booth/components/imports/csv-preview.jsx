@@ -33,7 +33,9 @@ function PreviewSection ({ title, preview, listName }) {
   if (count === 0) return null
   return (
     <FramedSection title={formatDetails([title, formatCount(count)])} hasRows>
-      {items.map((item) => listName === 'pending' ? <PreviewRecordRow key={item.number} item={item} /> : <ImportItemRow key={item.number} item={item} kind='csv' />)}
+      {items.map((item) => listName === 'pending'
+        ? <PreviewRecordRow key={item.number} item={item} />
+        : <ImportItemRow key={item.number} item={item} kind='csv' />)}
       {count > items.length && (
         <AppText variant='secondary' color='textMuted' style={styles.remainder}>{t('imports.csv.moreRows', { count: count - items.length })}</AppText>
       )}

@@ -32,7 +32,11 @@ export function ImportBanners ({ importDocument }) {
         />
       )}
       {itemCounts.lookupFailed > 0 && (
-        <Banner text={t('imports.banners.lookupFailed', { count: itemCounts.lookupFailed })} actionLabel={t('common.retry')} onAction={resumeImport} />
+        <Banner
+          text={t('imports.banners.lookupFailed', { count: itemCounts.lookupFailed })}
+          actionLabel={t('common.retry')}
+          onAction={resumeImport}
+        />
       )}
       {Boolean(setErrorCode) && <Banner text={t('imports.banners.noSet', { reason: t(`errors.${setErrorCode}`) })} />}
     </>

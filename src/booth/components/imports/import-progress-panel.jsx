@@ -17,7 +17,9 @@ export function ImportProgressPanel ({ progress, savedCount }) {
       <LiveLabel text={label} />
       <AppText variant='numeral'>{formatImportProgress({ completedCount, totalCount })}</AppText>
       <ProgressGauge label={label} progress={completedCount / totalCount} />
-      <AppText variant='secondary'>{phase === 'enriching' ? t('imports.progress.allSaved', { count: totalCount }) : t('imports.progress.canLeave')}</AppText>
+      <AppText variant='secondary'>
+        {phase === 'enriching' ? t('imports.progress.allSaved', { count: totalCount }) : t('imports.progress.canLeave')}
+      </AppText>
     </LivePanel>
   )
 }

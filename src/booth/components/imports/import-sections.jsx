@@ -44,7 +44,9 @@ function ItemSection ({ importDocument, listName, onItemPress }) {
 
 function ItemSections ({ listNames, ...sectionProps }) {
   const { itemCounts } = sectionProps.importDocument
-  return listNames.filter((listName) => itemCounts[listName] > 0).map((listName) => <ItemSection key={listName} listName={listName} {...sectionProps} />)
+  return listNames.filter((listName) => itemCounts[listName] > 0).map((listName) => (
+    <ItemSection key={listName} listName={listName} {...sectionProps} />
+  ))
 }
 
 function RecordSection ({ records, ...sectionProps }) {
@@ -63,7 +65,11 @@ function SetSection ({ setId }) {
   if (!set) return null
   return (
     <FramedSection title={t('imports.set')} hasRows>
-      <ListRow label={set.name} value={t('crate.recordCount', { count: set.recordIds.length })} onPress={() => navigate(generatePath(PATHS.set, { setId }))} />
+      <ListRow
+        label={set.name}
+        value={t('crate.recordCount', { count: set.recordIds.length })}
+        onPress={() => navigate(generatePath(PATHS.set, { setId }))}
+      />
     </FramedSection>
   )
 }
@@ -75,7 +81,11 @@ export function ImportSections ({ importDocument, records: { added, notFound }, 
   return (
     <>
       <SetSection setId={setId} />
-      <ItemSections listNames={isRunning ? PROBLEM_LIST_NAMES : [...PROBLEM_LIST_NAMES, 'pending']} importDocument={importDocument} onItemPress={onItemPress} />
+      <ItemSections
+        listNames={isRunning ? PROBLEM_LIST_NAMES : [...PROBLEM_LIST_NAMES, 'pending']}
+        importDocument={importDocument}
+        onItemPress={onItemPress}
+      />
       <RecordSection importId={importId} listName='added' title={hasRecentMatch ? t('imports.justMatched') : null} records={added} />
       <RecordSection importId={importId} listName='notFound' records={notFound} />
       <ItemSections listNames={DUPLICATE_LIST_NAMES} importDocument={importDocument} onItemPress={onItemPress} />

@@ -31,6 +31,13 @@ export function RunningImportStrip () {
 
 const styles = StyleSheet.create({
   panel: { padding: 0 },
-  strip: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs
+  },
   label: { flex: 1 }
 })

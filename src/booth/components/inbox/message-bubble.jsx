@@ -23,6 +23,13 @@ export function MessageBubble ({ message, nickname, timeText }) {
 const useStyles = createStylesHook((colors) => ({
   message: { alignItems: 'flex-start', gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: 6 },
   boothMessage: { alignItems: 'flex-end' },
-  bubble: { maxWidth: '85%', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.backgroundRaised },
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.backgroundRaised
+  },
   boothBubble: { borderColor: colors.selection, backgroundColor: colors.selection }
 }))

@@ -40,7 +40,15 @@ export function MessageComposer ({ guest }) {
         isLabelHidden
         value={draft}
         graphemeLimit={draft.length > COUNTER_THRESHOLD ? TEXT_LIMITS.message : undefined}
-        trailing={<IconButton icon='send' label={t('inbox.send')} color='accentText' isDisabled={isDisabled || !messageSchema.safeParse(draft).success} onPress={() => sendMessage(draft)} />}
+        trailing={
+          <IconButton
+            icon='send'
+            label={t('inbox.send')}
+            color='accentText'
+            isDisabled={isDisabled || !messageSchema.safeParse(draft).success}
+            onPress={() => sendMessage(draft)}
+          />
+        }
         onChangeText={setDraft}
       />
     </>

@@ -22,10 +22,21 @@ export function MuteSheet ({ guestId, nickname, ...sheetProps }) {
   })
 
   return (
-    <ConfirmSheet title={t('inbox.muteGuest', { nickname })} text={t('inbox.muteText')} confirmLabel={t('inbox.mute')} isDestructive onConfirm={muteGuest} {...sheetProps}>
+    <ConfirmSheet
+      title={t('inbox.muteGuest', { nickname })}
+      text={t('inbox.muteText')}
+      confirmLabel={t('inbox.mute')}
+      isDestructive
+      onConfirm={muteGuest}
+      {...sheetProps}
+    >
       {waitingCount > 0 && (
         <SheetRows>
-          <CheckRow label={t('inbox.passCues', { count: waitingCount })} isChecked={shouldPassCues} onPress={() => setShouldPassCues(!shouldPassCues)} />
+          <CheckRow
+            label={t('inbox.passCues', { count: waitingCount })}
+            isChecked={shouldPassCues}
+            onPress={() => setShouldPassCues(!shouldPassCues)}
+          />
         </SheetRows>
       )}
     </ConfirmSheet>

@@ -8,10 +8,18 @@ import { SPACE } from '#shared/theme/tokens.js'
 export function QuickReplies ({ names, guestLanguage, isDisabled, onSelect }) {
   const { t, i18n } = useTranslation()
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={styles.scroll} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
       {names.map((name) => {
         const textKey = `inbox.quickReplies.${name}`
-        return <Chip key={name} label={t(textKey)} isDisabled={isDisabled} onPress={() => onSelect(t(textKey, { lng: guestLanguage ?? i18n.language }))} />
+        return (
+          <Chip key={name} label={t(textKey)} isDisabled={isDisabled} onPress={() => onSelect(t(textKey, { lng: guestLanguage ?? i18n.language }))} />
+        )
       })}
     </ScrollView>
   )

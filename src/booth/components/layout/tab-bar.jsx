@@ -34,7 +34,13 @@ export function TabBar ({ isRail = false }) {
         const isSelected = tab.path === tabPath
         const color = isSelected ? 'text' : 'textMuted'
         return (
-          <Touchable key={tab.name} role='tab' aria-selected={isSelected} style={[styles.tab, isRail ? styles.railTab : styles.barTab]} onPress={() => navigate(tab.path)}>
+          <Touchable
+            key={tab.name}
+            role='tab'
+            aria-selected={isSelected}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+            onPress={() => navigate(tab.path)}
+          >
             <Icon name={tab.icon} color={color} />
             <AppText variant={isSelected ? 'captionStrong' : 'caption'} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {t(`common.tabs.${tab.name}`)}

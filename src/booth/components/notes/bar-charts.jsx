@@ -43,7 +43,9 @@ function Column ({ bar: { onPress, ...bar }, peakCount, hasLabel }) {
       </View>
     </>
   )
-  if (onPress && bar.count > 0) return <Touchable aria-label={bar.description} borderless={false} style={styles.column} onPress={onPress}>{content}</Touchable>
+  if (onPress && bar.count > 0) {
+    return <Touchable aria-label={bar.description} borderless={false} style={styles.column} onPress={onPress}>{content}</Touchable>
+  }
   return <View accessible role='img' aria-label={bar.description} style={styles.column}>{content}</View>
 }
 

@@ -21,7 +21,10 @@ export function MostCued () {
   const navigate = useNavigate()
   const { data: recordStats, error } = useLiveQuery(getMostCuedQuery(useSelector(selectBoothId)))
   const records = useSelector((state) => recordStats?.map(({ id }) => selectRecordById(state, id)), shallowEqual)
-  const entries = recordStats?.map(({ cueCount }, index) => ({ cueCount, record: records[index] })).filter(({ record }) => record).slice(0, RANK_COUNT)
+  const entries = recordStats?.map(({ cueCount }, index) => ({
+    cueCount,
+    record: records[index]
+  })).filter(({ record }) => record).slice(0, RANK_COUNT)
 
   return (
     <FramedSection title={t('notes.mostCued')} hasRows>

@@ -22,7 +22,9 @@ import { ColumnChart } from './bar-charts.jsx'
 function CueTrends ({ aggregate }) {
   const { t, i18n } = useTranslation()
   const createBar = ({ label, name = label, count }) => ({ label, count, description: `${name}, ${t('notes.cueCount', { count })}` })
-  const monthBars = getMonthSeries(aggregate.cueCountsByMonth).map(({ month, count }) => createBar({ label: formatMonthName({ month, language: i18n.language }), count }))
+  const monthBars = getMonthSeries(aggregate.cueCountsByMonth).map(({ month, count }) => (
+    createBar({ label: formatMonthName({ month, language: i18n.language }), count })
+  ))
   const hourBars = getHourSeries(aggregate.cueCountsByHour).map(({ hour, count }) => createBar({ label: String(hour), name: `${hour}:00`, count }))
   return (
     <>

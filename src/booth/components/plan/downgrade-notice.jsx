@@ -16,7 +16,9 @@ export function DowngradeNotice ({ boothType }) {
     <FramedSection title={t('plan.downgrade.title')}>
       {readOnlyRecordCount > 0 && <AppText variant='secondaryStrong'>{t('plan.downgrade.records', { count: readOnlyRecordCount })}</AppText>}
       {readOnlySetCount > 0 && <AppText variant='secondaryStrong'>{t('plan.downgrade.sets', { count: readOnlySetCount })}</AppText>}
-      {readOnlyRecordCount + readOnlySetCount > 0 && <AppText variant='secondary' color='textMuted'>{t('plan.readOnlyText', PLAN_LIMITS.free)}</AppText>}
+      {readOnlyRecordCount + readOnlySetCount > 0 && (
+        <AppText variant='secondary' color='textMuted'>{t('plan.readOnlyText', PLAN_LIMITS.free)}</AppText>
+      )}
       <AppText variant='secondary' color='textMuted'>{t(`plan.downgrade.${boothType}`)}</AppText>
     </FramedSection>
   )

@@ -37,11 +37,23 @@ function ProductPicker ({ products, onDismiss }) {
 
   return (
     <View style={styles.picker}>
-      <OptionCards label={t('plan.title')} values={Object.keys(pricesById)} selectedValue={selectedId} onChange={setSelectedId} renderCard={renderCard} />
+      <OptionCards
+        label={t('plan.title')}
+        values={Object.keys(pricesById)}
+        selectedValue={selectedId}
+        onChange={setSelectedId}
+        renderCard={renderCard}
+      />
       <AppText variant='secondary' color='textMuted'>{t(`plan.products.${selectedId}.terms`)}</AppText>
       {isPurchasePending && <Banner icon='clock-outline' text={t('plan.purchase.pending')} />}
       {['cancelled', 'notFound'].includes(lastStatus) && <Banner icon='information-outline' text={t(`plan.purchase.${lastStatus}`)} />}
-      <SubmitFooter label={t('plan.goPro')} error={error} isPending={isPending} isDisabled={isPurchasePending} onPress={() => purchaseProduct(selectedId)} />
+      <SubmitFooter
+        label={t('plan.goPro')}
+        error={error}
+        isPending={isPending}
+        isDisabled={isPurchasePending}
+        onPress={() => purchaseProduct(selectedId)}
+      />
       <ButtonRow style={styles.links}>
         <Button label={t('plan.restore')} variant='text' isDisabled={isPending} onPress={restorePurchase} />
         {onDismiss && <Button label={t('plan.notNow')} variant='text' onPress={onDismiss} />}

@@ -40,8 +40,17 @@ export function PairedPrinter ({ printer, onEdit }) {
         <ListRow label={t('device.printer.unpair')} color='error' trailing={null} onPress={() => setIsConfirmingUnpair(true)} />
       </FramedSection>
       <ErrorBanner error={error} />
-      <Button label={t('device.printer.printTest')} icon='printer-pos-outline' variant='primary' size='large' isPending={isPending} onPress={printTestTicket} />
-      <AppText variant='secondary' color='textMuted'>{t(Platform.OS === 'android' ? 'device.printer.printsWhileLocked' : 'device.printer.keepOpen')}</AppText>
+      <Button
+        label={t('device.printer.printTest')}
+        icon='printer-pos-outline'
+        variant='primary'
+        size='large'
+        isPending={isPending}
+        onPress={printTestTicket}
+      />
+      <AppText variant='secondary' color='textMuted'>
+        {t(Platform.OS === 'android' ? 'device.printer.printsWhileLocked' : 'device.printer.keepOpen')}
+      </AppText>
       <ConfirmSheet
         isOpen={isConfirmingUnpair}
         title={t('device.printer.unpairTitle')}

@@ -49,7 +49,13 @@ export function MissedTicketsBanner () {
           onAction={() => dispatch(ticketsQueued(cueIds))}
         />
       </View>
-      <IconButton icon='close' color='warning' label={t('device.ticket.skipAll')} style={styles.skipButton} onPress={() => dispatch(ticketsSkipped(cueIds))} />
+      <IconButton
+        icon='close'
+        color='warning'
+        label={t('device.ticket.skipAll')}
+        style={styles.skipButton}
+        onPress={() => dispatch(ticketsSkipped(cueIds))}
+      />
     </View>
   )
 }

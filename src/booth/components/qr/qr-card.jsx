@@ -26,7 +26,9 @@ export function QrCard ({ size }) {
       <Svg width={size} height={size} viewBox={`0 0 ${qrCode.size} ${qrCode.size}`}>
         <Path d={qrCode.path} fill={colors.onPaper} />
       </Svg>
-      <AppText variant='label' color='onSlipMuted' isCentered numberOfLines={3} style={styles.caption}>{formatDetails([booth.name, t('qr.scanToCue')])}</AppText>
+      <AppText variant='label' color='onSlipMuted' isCentered numberOfLines={3} style={styles.caption}>
+        {formatDetails([booth.name, t('qr.scanToCue')])}
+      </AppText>
     </View>
   )
 }

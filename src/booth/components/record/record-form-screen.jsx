@@ -26,7 +26,9 @@ export function RecordFormScreen ({ recordId, form: { control, handleSubmit }, t
     closeScreen()
   }, { hasInlineError: true })
 
-  const saveButton = <Button label={t('common.save')} variant='primary' size='large' isPending={isPending} onPress={handleSubmit(saveRecord, onInvalid)} />
+  const saveButton = (
+    <Button label={t('common.save')} variant='primary' size='large' isPending={isPending} onPress={handleSubmit(saveRecord, onInvalid)} />
+  )
   return (
     <Screen title={title} footer={saveButton}>
       <ErrorBanner error={error} />

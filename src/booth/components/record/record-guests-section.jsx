@@ -21,7 +21,12 @@ export function RecordGuestsSection ({ record }) {
 
   return (
     <FramedSection title={t('crate.record.guests')} hasRows>
-      <SwitchRow label={t('crate.fields.isAvailable')} detail={t('crate.record.availabilityHint')} isOn={record.isAvailable} onChange={saveAvailability} />
+      <SwitchRow
+        label={t('crate.fields.isAvailable')}
+        detail={t('crate.record.availabilityHint')}
+        isOn={record.isAvailable}
+        onChange={saveAvailability}
+      />
       <ListRow label={t('crate.sets.title')} detail={formatDetails(setNames) || t('crate.record.noSets')} onPress={() => setIsPickerOpen(true)} />
       <SetPickerSheet recordIds={[record.id]} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </FramedSection>

@@ -44,7 +44,9 @@ export function RecordSummary ({ record }) {
         {isPlaying && <AppText variant='label' color='accentText'>{t('cue.nowPlaying')}</AppText>}
         <AppText variant='headline' role='heading'>{record.title}</AppText>
         <AppText variant='bodyStrong'>{record.artist}</AppText>
-        {Boolean(record.year || record.genre) && <AppText variant='secondary' color='textMuted'>{formatDetails([record.year, record.genre])}</AppText>}
+        {Boolean(record.year || record.genre) && (
+          <AppText variant='secondary' color='textMuted'>{formatDetails([record.year, record.genre])}</AppText>
+        )}
       </View>
     </>
   )

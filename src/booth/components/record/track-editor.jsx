@@ -15,14 +15,50 @@ export function TrackEditor ({ control, trackIndex, trackCount, isNew, onMove, o
 
   return (
     <View style={styles.editor}>
-      <FormField control={control} name={`${namePrefix}.title`} label={t('crate.tracks.trackTitle')} autoFocus={isNew} enterKeyHint='next' submitBehavior='submit' onSubmitEditing={onSubmit} />
+      <FormField
+        control={control}
+        name={`${namePrefix}.title`}
+        label={t('crate.tracks.trackTitle')}
+        autoFocus={isNew}
+        enterKeyHint='next'
+        submitBehavior='submit'
+        onSubmitEditing={onSubmit}
+      />
       <View style={styles.columns}>
-        <FormField control={control} name={`${namePrefix}.position`} label={t('crate.tracks.position')} invalidText={t('crate.tracks.invalidPosition')} autoCapitalize='characters' autoCorrect={false} style={styles.column} />
-        <FormField control={control} name={`${namePrefix}.durationSec`} label={t('crate.tracks.duration')} invalidText={t('crate.tracks.invalidDuration')} placeholder='0:00' keyboardType='numbers-and-punctuation' style={styles.column} />
+        <FormField
+          control={control}
+          name={`${namePrefix}.position`}
+          label={t('crate.tracks.position')}
+          invalidText={t('crate.tracks.invalidPosition')}
+          autoCapitalize='characters'
+          autoCorrect={false}
+          style={styles.column}
+        />
+        <FormField
+          control={control}
+          name={`${namePrefix}.durationSec`}
+          label={t('crate.tracks.duration')}
+          invalidText={t('crate.tracks.invalidDuration')}
+          placeholder='0:00'
+          keyboardType='numbers-and-punctuation'
+          style={styles.column}
+        />
       </View>
       <ButtonRow>
-        <IconButton icon='arrow-up' label={t('crate.tracks.moveUp')} isOutlined isDisabled={trackIndex === 0} onPress={() => onMove(trackIndex - 1)} />
-        <IconButton icon='arrow-down' label={t('crate.tracks.moveDown')} isOutlined isDisabled={trackIndex === trackCount - 1} onPress={() => onMove(trackIndex + 1)} />
+        <IconButton
+          icon='arrow-up'
+          label={t('crate.tracks.moveUp')}
+          isOutlined
+          isDisabled={trackIndex === 0}
+          onPress={() => onMove(trackIndex - 1)}
+        />
+        <IconButton
+          icon='arrow-down'
+          label={t('crate.tracks.moveDown')}
+          isOutlined
+          isDisabled={trackIndex === trackCount - 1}
+          onPress={() => onMove(trackIndex + 1)}
+        />
         <Button label={t('crate.tracks.remove')} icon='trash-can-outline' variant='text' style={styles.removeButton} onPress={onRemove} />
       </ButtonRow>
     </View>

@@ -15,7 +15,14 @@ export function TrackRow ({ position, title, durationText, style, ...touchablePr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs
+  },
   position: { minWidth: SPACE.xl, maxWidth: '25%' },
   title: { flex: 1 }
 })

@@ -44,7 +44,13 @@ export function SetPickerSheet ({ recordIds, isOpen, onDone, onClose }) {
 
   return (
     <>
-      <Sheet isOpen={isOpen} eyebrow={t('crate.recordCount', { count: recordIds.length })} title={t('crate.sets.choose')} onClose={onClose} onHidden={handleHidden}>
+      <Sheet
+        isOpen={isOpen}
+        eyebrow={t('crate.recordCount', { count: recordIds.length })}
+        title={t('crate.sets.choose')}
+        onClose={onClose}
+        onHidden={handleHidden}
+      >
         <SheetRows>
           {sets.map((set) => <SetCheckRow key={set.id} set={set} recordIds={recordIds} />)}
           <ListRow icon='plus' label={t('crate.sets.new')} trailing={null} onPress={() => closeThenRun(startNewSet)} />

@@ -49,7 +49,14 @@ export function SetRow ({ set }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1, borderColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
   covers: { flexDirection: 'row', flexWrap: 'wrap', width: GRID_SIZE, height: GRID_SIZE, backgroundColor: colors.divider },
   texts: { flex: 1, paddingBottom: BUTTON_CLEARANCE },
   action: { position: 'absolute', left: SPACE.lg + GRID_SIZE + SPACE.md, bottom: SPACE.sm, paddingVertical: SPACE.xs }

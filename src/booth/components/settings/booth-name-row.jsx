@@ -34,7 +34,14 @@ export function BoothNameRow ({ name }) {
     <>
       <ListRow label={t('account.boothName')} value={name} onPress={openSheet} />
       <Sheet isOpen={isOpen} title={t('account.boothName')} onClose={() => setIsOpen(false)}>
-        <BoothNameField control={form.control} isLabelHidden hintText={t('settings.renameHint')} autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
+        <BoothNameField
+          control={form.control}
+          isLabelHidden
+          hintText={t('settings.renameHint')}
+          autoFocus
+          enterKeyHint='done'
+          onSubmitEditing={submitForm}
+        />
         <SubmitFooter label={t('common.save')} error={error} isPending={isPending} onPress={submitForm} />
       </Sheet>
     </>

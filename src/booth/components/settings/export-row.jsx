@@ -29,5 +29,7 @@ export function ExportRow ({ isPro }) {
   })
 
   if (!isPro) return <ListRow label={t('settings.export')} accessory={<ProTag />} onPress={() => dispatch(upgradeOpened('export'))} />
-  return <ListRow label={t('settings.export')} value='CSV' accessory={!isCrateLoaded && <Spinner />} isDisabled={!isCrateLoaded} onPress={exportCrate} />
+  return (
+    <ListRow label={t('settings.export')} value='CSV' accessory={!isCrateLoaded && <Spinner />} isDisabled={!isCrateLoaded} onPress={exportCrate} />
+  )
 }

@@ -21,9 +21,18 @@ function OwnerRows ({ booth, onUpdate }) {
   const tipText = booth.tipUrl ? new URL(booth.tipUrl).hostname : t('settings.notSet')
   return (
     <>
-      <ListRow label={t('settings.accent.title')} accessory={isPro ? <View style={styles.swatch} /> : <ProTag />} onPress={() => navigate(PATHS.accentColor)} />
+      <ListRow
+        label={t('settings.accent.title')}
+        accessory={isPro ? <View style={styles.swatch} /> : <ProTag />}
+        onPress={() => navigate(PATHS.accentColor)}
+      />
       <ListRow label={t('settings.tip.title')} value={isPro && tipText} accessory={!isPro && <ProTag />} onPress={() => navigate(PATHS.tipLink)} />
-      <SwitchRow label={t('settings.quietRoom')} detail={t('settings.quietRoomDetail')} isOn={booth.isQuietRoom} onChange={(isQuietRoom) => onUpdate({ isQuietRoom })} />
+      <SwitchRow
+        label={t('settings.quietRoom')}
+        detail={t('settings.quietRoomDetail')}
+        isOn={booth.isQuietRoom}
+        onChange={(isQuietRoom) => onUpdate({ isQuietRoom })}
+      />
     </>
   )
 }

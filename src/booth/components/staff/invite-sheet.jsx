@@ -30,7 +30,14 @@ export function InviteSheet ({ isOpen, onClose, onInvited }) {
 
   return (
     <Sheet isOpen={isOpen} isPending={isPending} title={t('staff.invite')} onClose={onClose} onHidden={handleHidden}>
-      <EmailField control={form.control} hintText={t('staff.inviteHint')} autoComplete='off' autoFocus enterKeyHint='done' onSubmitEditing={submitForm} />
+      <EmailField
+        control={form.control}
+        hintText={t('staff.inviteHint')}
+        autoComplete='off'
+        autoFocus
+        enterKeyHint='done'
+        onSubmitEditing={submitForm}
+      />
       <SubmitFooter label={t('staff.inviteAndShare')} error={error} isPending={isPending} onPress={submitForm} />
     </Sheet>
   )

@@ -35,13 +35,22 @@ export function EndNightSheets ({ sessionId, isConfirming, onClose }) {
 
   return (
     <>
-      <ConfirmSheet isOpen={isConfirming} title={t('tonight.end.title')} text={t('tonight.end.text')} confirmLabel={t('tonight.end.action')} onConfirm={endNight} onClose={onClose}>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('tonight.end.title')}
+        text={t('tonight.end.text')}
+        confirmLabel={t('tonight.end.action')}
+        onConfirm={endNight}
+        onClose={onClose}
+      >
         {waitingCount > 0 && <Banner text={t('tonight.end.waiting', { count: waitingCount })} />}
       </ConfirmSheet>
       {endedSession && (
         <Sheet isOpen={isSummaryOpen} title={t('tonight.end.summaryTitle')} onClose={closeSummary} onHidden={handleHidden}>
           <SessionFigures summary={endedSession.summary} />
-          {endedSession.summary.playedCount > 0 && <Button label={t('tonight.shareCard')} variant='primary' size='large' onPress={() => closeThenRun(openShareCard)} />}
+          {endedSession.summary.playedCount > 0 && (
+            <Button label={t('tonight.shareCard')} variant='primary' size='large' onPress={() => closeThenRun(openShareCard)} />
+          )}
           <Button label={t('common.done')} onPress={closeSummary} />
         </Sheet>
       )}

@@ -53,6 +53,13 @@ export function SetList ({ cues, caption, emptyState, actions }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md, borderBottomWidth: 1, borderColor: colors.divider },
+  header: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
   empty: { paddingVertical: SPACE.xxxl }
 }))

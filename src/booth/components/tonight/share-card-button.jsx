@@ -10,5 +10,7 @@ export function ShareCardButton ({ sessionId, cues = [] }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
   if (getSetList(cues).length === 0) return null
-  return <Button label={t('tonight.shareCard')} variant='primary' size='small' onPress={() => navigate(generatePath(PATHS.shareCard, { sessionId }))} />
+  return (
+    <Button label={t('tonight.shareCard')} variant='primary' size='small' onPress={() => navigate(generatePath(PATHS.shareCard, { sessionId }))} />
+  )
 }

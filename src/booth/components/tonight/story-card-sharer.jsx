@@ -52,7 +52,11 @@ export function StoryCardSharer ({ setList }) {
   const getCardProps = (cardIndex) => ({
     card: cards[cardIndex],
     boothName,
-    caption: formatDetails([dateText, t('tonight.card.recordCount', { count: setList.length }), cards.length > 1 && `${cardIndex + 1}/${cards.length}`])
+    caption: formatDetails([
+      dateText,
+      t('tonight.card.recordCount', { count: setList.length }),
+      cards.length > 1 && `${cardIndex + 1}/${cards.length}`
+    ])
   })
 
   const [shareCards, { isPending }] = useAsyncAction(async () => {
@@ -69,7 +73,14 @@ export function StoryCardSharer ({ setList }) {
 
   const footer = (
     <>
-      <Button label={t('tonight.card.share', { count: cards.length })} icon='export-variant' variant='primary' size='large' isPending={isPending} onPress={shareCards} />
+      <Button
+        label={t('tonight.card.share', { count: cards.length })}
+        icon='export-variant'
+        variant='primary'
+        size='large'
+        isPending={isPending}
+        onPress={shareCards}
+      />
       <Button label={t('tonight.card.shareText')} onPress={shareText} />
     </>
   )

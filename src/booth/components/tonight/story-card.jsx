@@ -17,7 +17,15 @@ const COVER_GAP_UNITS = 4
 const MAX_COVER_COUNT = 3
 
 function CardText ({ size, style, ...textProps }) {
-  return <AppText color='onAccent' allowFontScaling={false} numberOfLines={1} style={[{ fontSize: size, lineHeight: size * 1.35 }, style]} {...textProps} />
+  return (
+    <AppText
+      color='onAccent'
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[{ fontSize: size, lineHeight: size * 1.35 }, style]}
+      {...textProps}
+    />
+  )
 }
 
 function CardCovers ({ cues, unit }) {
@@ -51,14 +59,27 @@ export function StoryCard ({ card, caption, boothName, width, ref }) {
   const margin = (WIDTH_UNITS - CONTENT_WIDTH_UNITS) / 2 * unit
 
   return (
-    <View ref={ref} collapsable={false} style={{ width, height: HEIGHT_UNITS * unit, gap: 14 * unit, paddingHorizontal: margin, paddingVertical: 56 * unit, backgroundColor: colors.accent }}>
+    <View
+      ref={ref}
+      collapsable={false}
+      style={{
+        width,
+        height: HEIGHT_UNITS * unit,
+        gap: 14 * unit,
+        paddingHorizontal: margin,
+        paddingVertical: 56 * unit,
+        backgroundColor: colors.accent
+      }}
+    >
       <View>
         <CardText variant='label' size={10 * unit}>{caption}</CardText>
         <CardText variant='title' size={(isFirst ? 48 : 26) * unit}>{t('tonight.title')}</CardText>
       </View>
       {isFirst && <CardCovers cues={card.cues} unit={unit} />}
       <View style={styles.fill}>
-        {card.cues.map((cue, index) => <CardRow key={cue.id} cue={cue} number={card.startIndex + index + 1} heightUnits={isFirst ? 56 : 39} unit={unit} />)}
+        {card.cues.map((cue, index) => (
+          <CardRow key={cue.id} cue={cue} number={card.startIndex + index + 1} heightUnits={isFirst ? 56 : 39} unit={unit} />
+        ))}
       </View>
       <View style={[styles.line, { gap: 12 * unit }]}>
         <CardText variant='bodyStrong' size={12.5 * unit} style={styles.fill}>{boothName}</CardText>

@@ -35,7 +35,12 @@ export function VerifyEmailScreen ({ onOpenForm }) {
   })
 
   return (
-    <AccountNotice icon='email-outline' title={t('account.verify.title')} text={t('account.verify.text')} onDeleteAccount={() => onOpenForm('deleteAccount')}>
+    <AccountNotice
+      icon='email-outline'
+      title={t('account.verify.title')}
+      text={t('account.verify.text')}
+      onDeleteAccount={() => onOpenForm('deleteAccount')}
+    >
       <SubmitFooter label={t('account.verify.check')} error={checkStatus.error} isPending={checkStatus.isPending} onPress={checkVerification} />
       <Button label={t('account.verify.resend')} size='large' isPending={resendStatus.isPending} onPress={resendEmail} />
       <Button label={t('account.createOwnBooth')} variant='text' onPress={() => onOpenForm('createBooth')} />

@@ -39,9 +39,15 @@ function RecordMatcher ({ record }) {
       <RecordRow isFramed record={record} style={styles.record} />
       <CatalogSearch
         initialText={`${record.artist} ${record.title}`}
-        fallbackAction={<Button label={t('add.match.editByHand')} onPress={() => navigate(generatePath(PATHS.editRecord, { recordId }), { replace: true })} />}
+        fallbackAction={
+          <Button label={t('add.match.editByHand')} onPress={() => navigate(generatePath(PATHS.editRecord, { recordId }), { replace: true })} />
+        }
         renderAlbum={(album) => (
-          <RecordRow record={album} trailing={<Icon name='chevron-right' color='textMuted' />} onPress={() => setSheet({ candidate: album, isOpen: true })} />
+          <RecordRow
+            record={album}
+            trailing={<Icon name='chevron-right' color='textMuted' />}
+            onPress={() => setSheet({ candidate: album, isOpen: true })}
+          />
         )}
       />
       {sheet.candidate && <MatchSheet {...sheet} record={record} onConfirm={applyMatch} onClose={() => setSheet({ ...sheet, isOpen: false })} />}

@@ -44,7 +44,9 @@ export function TypeInScreen () {
     <Screen title={t('add.typeIn.title')}>
       <ScreenScroll>
         <TypeInForm barcode={barcode} onAdded={handleAdded} />
-        {latestRecord ? <AddedRecordCard record={latestRecord} /> : <AppText variant='secondary' color='textMuted' isCentered>{t('add.typeIn.hint')}</AppText>}
+        {latestRecord
+          ? <AddedRecordCard record={latestRecord} />
+          : <AppText variant='secondary' color='textMuted' isCentered>{t('add.typeIn.hint')}</AppText>}
         {earlierRecords.length > 0 && (
           <FramedSection title={t('add.typeIn.earlier')} hasRows>
             {earlierRecords.map((record) => <EarlierRecordRow key={record.id} record={record} />)}

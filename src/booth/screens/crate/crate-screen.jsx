@@ -62,7 +62,9 @@ export function CrateScreen () {
             {readOnlyCount > 0 && <ReadOnlyBanner subject='records' count={readOnlyCount} />}
           </>
         }
-        searchAccessory={<IconButton icon='barcode-scan' label={t('crate.list.scan')} color='textMuted' onPress={() => openAddScreen(PATHS.barcode)} />}
+        searchAccessory={
+          <IconButton icon='barcode-scan' label={t('crate.list.scan')} color='textMuted' onPress={() => openAddScreen(PATHS.barcode)} />
+        }
         emptyState={<EmptyCrate onAdd={openAddMenu} />}
       />
       <AddMenuSheet isOpen={isAddMenuOpen} onSelect={openAddScreen} onClose={() => setIsAddMenuOpen(false)} />

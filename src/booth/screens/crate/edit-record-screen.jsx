@@ -34,7 +34,12 @@ function RecordForm ({ record }) {
       />
       <FormField {...getFieldProps('shelfLocation')} autoCapitalize='characters' hintText={t('crate.form.shelfHint')} />
       <FormField {...getFieldProps('barcode')} inputMode='numeric' invalidText={t('errors.INVALID_BARCODE')} />
-      <FormField {...getFieldProps('aliases')} multiline hintText={t('crate.form.aliasesHint')} invalidText={t('crate.form.invalidAliases', { maxCount: MAX_ALIAS_COUNT })} />
+      <FormField
+        {...getFieldProps('aliases')}
+        multiline
+        hintText={t('crate.form.aliasesHint')}
+        invalidText={t('crate.form.invalidAliases', { maxCount: MAX_ALIAS_COUNT })}
+      />
     </RecordFormScreen>
   )
 }

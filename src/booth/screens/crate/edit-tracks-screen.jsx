@@ -52,18 +52,46 @@ function TracksForm ({ record }) {
 
   const addButton = <Button label={t('crate.tracks.add')} icon='plus' onPress={() => addTrack()} />
   return (
-    <RecordFormScreen recordId={record.id} form={form} title={t('crate.fields.tracks')} onInvalid={(errors) => setExpandedIndex(errors.tracks.findIndex(Boolean))}>
+    <RecordFormScreen
+      recordId={record.id}
+      form={form}
+      title={t('crate.fields.tracks')}
+      onInvalid={(errors) => setExpandedIndex(errors.tracks.findIndex(Boolean))}
+    >
       <View>
         {tracks.map(({ id, position, title, durationSec }, trackIndex) => trackIndex === expandedIndex
-          ? <TrackEditor key={id} control={control} trackIndex={trackIndex} trackCount={tracks.length} isNew={!title} onMove={moveTrack} onRemove={removeTrack} onSubmit={expandNextTrack} />
-          : <TrackRow key={id} position={position} title={title || t('crate.tracks.untitled')} durationText={durationSec} onPress={() => setExpandedIndex(trackIndex)} />
+          ? (
+            <TrackEditor
+              key={id}
+              control={control}
+              trackIndex={trackIndex}
+              trackCount={tracks.length}
+              isNew={!title}
+              onMove={moveTrack}
+              onRemove={removeTrack}
+              onSubmit={expandNextTrack}
+            />
+            )
+          : (
+            <TrackRow
+              key={id}
+              position={position}
+              title={title || t('crate.tracks.untitled')}
+              durationText={durationSec}
+              onPress={() => setExpandedIndex(trackIndex)}
+            />
+            )
         )}
       </View>
-      {tracks.length === 0 && <EmptyState icon='playlist-music-outline' title={t('crate.tracks.emptyTitle')} text={t('crate.tracks.emptyText')}>{addButton}</EmptyState>}
+      {tracks.length === 0 && (
+        <EmptyState icon='playlist-music-outline' title={t('crate.tracks.emptyTitle')} text={t('crate.tracks.emptyText')}>{addButton}</EmptyState>
+      )}
       {tracks.length > 0 && canAddTrack && (
         <ButtonRow>
           {addButton}
-          {Boolean(nextSidePosition) && <Button label={t('crate.tracks.startSide', { side: getSide(nextSidePosition) })} onPress={() => addTrack(nextSidePosition)} />}
+          {Boolean(nextSidePosition) && (
+            <Button label={t('crate.tracks.startSide', { side: getSide(nextSidePosition) })} onPress={() => addTrack(nextSidePosition)} />
+          )}
         </ButtonRow>
       )}
     </RecordFormScreen>

@@ -20,7 +20,9 @@ export function PendingEditsScreen () {
   return (
     <Screen title={t('crate.edits.title')}>
       {!isOnline && <Banner icon='cloud-off-outline' text={t('crate.sync.offline')} />}
-      {edits.length > 0 && <FlashList data={edits} keyExtractor={(edit) => edit.operationId} renderItem={({ item }) => <UnsentEditRow edit={item} />} />}
+      {edits.length > 0 && (
+        <FlashList data={edits} keyExtractor={(edit) => edit.operationId} renderItem={({ item }) => <UnsentEditRow edit={item} />} />
+      )}
       {edits.length === 0 && (
         <ScreenScroll>
           <EmptyState icon='cloud-check-outline' title={t('crate.edits.emptyTitle')} text={t('crate.edits.emptyText')}>

@@ -39,11 +39,18 @@ function RecordDetail ({ record }) {
       {isReadOnly && <ReadOnlyBanner subject='record' />}
       {record.enrichmentStatus === 'pending' && <Banner icon='timer-sand' text={t('crate.record.lookupPending')} />}
       {record.enrichmentStatus === 'unmatched' && record.tracks.length === 0 && (
-        <Banner icon='magnify' text={t('crate.record.unmatched')} actionLabel={t('add.typeIn.findMatch')} onAction={() => openEditor(PATHS.matchRecord)} />
+        <Banner
+          icon='magnify'
+          text={t('crate.record.unmatched')}
+          actionLabel={t('add.typeIn.findMatch')}
+          onAction={() => openEditor(PATHS.matchRecord)}
+        />
       )}
     </>
   )
-  const editButton = <Button label={t('common.edit')} icon={isReadOnly ? 'lock-outline' : null} size='small' onPress={() => openEditor(PATHS.editRecord)} />
+  const editButton = (
+    <Button label={t('common.edit')} icon={isReadOnly ? 'lock-outline' : null} size='small' onPress={() => openEditor(PATHS.editRecord)} />
+  )
 
   return (
     <Screen title={t('crate.record.title')} actions={editButton}>
@@ -56,10 +63,21 @@ function RecordDetail ({ record }) {
         <FramedSection title={t('crate.record.manage')} hasRows>
           <CoverPhotoRow record={record} startEdit={startEdit} />
           <ListRow icon='swap-horizontal' label={t('crate.record.chooseMatch')} onPress={() => openEditor(PATHS.matchRecord)} />
-          <ListRow icon='trash-can-outline' label={t('crate.record.delete')} color='error' trailing={null} onPress={() => setIsConfirmingDeletion(true)} />
+          <ListRow
+            icon='trash-can-outline'
+            label={t('crate.record.delete')}
+            color='error'
+            trailing={null}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
         </FramedSection>
       </ScreenScroll>
-      <DeleteRecordsSheet recordIds={[record.id]} isOpen={isConfirmingDeletion} onDelete={closeScreen} onClose={() => setIsConfirmingDeletion(false)} />
+      <DeleteRecordsSheet
+        recordIds={[record.id]}
+        isOpen={isConfirmingDeletion}
+        onDelete={closeScreen}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
     </Screen>
   )
 }

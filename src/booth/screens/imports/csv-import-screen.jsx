@@ -45,14 +45,23 @@ export function CsvImportScreen () {
   const hasUsableFile = source && (preview || isPending || canRetry)
 
   return (
-    <Screen title={t('imports.titles.csv')} footer={preview && <ImportFooter source={source} recordCount={preview.itemCounts.pending} isPreviewPending={isPending} />}>
+    <Screen
+      title={t('imports.titles.csv')}
+      footer={preview && <ImportFooter source={source} recordCount={preview.itemCounts.pending} isPreviewPending={isPending} />}
+    >
       {error ? <ErrorBanner error={error} onRetry={canRetry ? () => changeSource({}) : null} /> : <OfflineImportBanner />}
       {preview && !isMapped && <Banner icon='table-question' text={t('errors.COLUMN_MAPPING_REQUIRED')} />}
       <ScreenScroll header={preview && <CapacityBanner recordCount={preview.itemCounts.pending} />}>
         {!hasUsableFile && <CsvIntroduction isPending={isPending} onPickFile={pickFile} />}
         {hasUsableFile && (
           <FramedSection title={t('imports.csv.file')} hasRows>
-            <ListRow icon='file-delimited-outline' label={source.fileName} detail={t('imports.csv.chooseAnotherFile')} isDisabled={isPending} onPress={pickFile} />
+            <ListRow
+              icon='file-delimited-outline'
+              label={source.fileName}
+              detail={t('imports.csv.chooseAnotherFile')}
+              isDisabled={isPending}
+              onPress={pickFile}
+            />
           </FramedSection>
         )}
         {source && !preview && isPending && <SkeletonRows rowCount={5} coverSize={44} />}

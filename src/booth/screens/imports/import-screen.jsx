@@ -51,7 +51,12 @@ export function ImportScreen () {
         ? <ImportList importDocument={importDocument} listName={listName} onItemPress={openItem} />
         : <ImportOverview importDocument={importDocument} onItemPress={openItem} />}
       {fixSheet.item && (
-        <FixItemSheet key={fixSheet.item.id} importId={importId} {...fixSheet} onClose={() => setFixSheet((sheet) => ({ ...sheet, isOpen: false }))} />
+        <FixItemSheet
+          key={fixSheet.item.id}
+          importId={importId}
+          {...fixSheet}
+          onClose={() => setFixSheet((sheet) => ({ ...sheet, isOpen: false }))}
+        />
       )}
     </Screen>
   )

@@ -46,7 +46,12 @@ export function InboxScreen () {
 
   return (
     <Screen title={t('inbox.title')}>
-      <LiveList data={guests} error={error} renderItem={renderThread} emptyState={<EmptyState icon='message-outline' title={t('inbox.empty.title')} text={t('inbox.empty.text')} />} />
+      <LiveList
+        data={guests}
+        error={error}
+        renderItem={renderThread}
+        emptyState={<EmptyState icon='message-outline' title={t('inbox.empty.title')} text={t('inbox.empty.text')} />}
+      />
     </Screen>
   )
 }

@@ -40,7 +40,11 @@ export function ThreadScreen () {
   }, [backend, guestId, unreadCount, canMarkRead])
 
   return (
-    <Screen title={guest?.nickname ?? t('inbox.title')} actions={guest && isOwner && <MuteButton guest={guest} />} footer={guest && <MessageComposer guest={guest} />}>
+    <Screen
+      title={guest?.nickname ?? t('inbox.title')}
+      actions={guest && isOwner && <MuteButton guest={guest} />}
+      footer={guest && <MessageComposer guest={guest} />}
+    >
       {guest?.isMuted && <Banner icon='account-cancel-outline' text={t('inbox.mutedBanner')} />}
       <LiveList
         data={latestMessages && [...latestMessages].reverse()}

@@ -37,7 +37,11 @@ export function GuestStatsScreen () {
 
   return (
     <Screen title={t('notes.guests.title')}>
-      <LiveList {...guestsQuery} renderItem={renderGuest} emptyState={<EmptyState icon='account-multiple-outline' title={t('notes.guests.emptyTitle')} text={t('notes.guests.emptyText')} />} />
+      <LiveList
+        {...guestsQuery}
+        renderItem={renderGuest}
+        emptyState={<EmptyState icon='account-multiple-outline' title={t('notes.guests.emptyTitle')} text={t('notes.guests.emptyText')} />}
+      />
     </Screen>
   )
 }

@@ -41,16 +41,31 @@ export function PrintQrScreen () {
   })
 
   return (
-    <Screen title={t('qr.print')} footer={<Button label={t('qr.createPdf')} variant='primary' size='large' isPending={isPending} onPress={sharePdf} />}>
+    <Screen
+      title={t('qr.print')}
+      footer={<Button label={t('qr.createPdf')} variant='primary' size='large' isPending={isPending} onPress={sharePdf} />}
+    >
       <ScreenScroll>
         <QrCard size={180} />
         <AppText variant='secondary' color='textMuted' isCentered>{t('qr.permanence')}</AppText>
         <FramedSection title={t('qr.layout')} hasRows>
           {PRINT_LAYOUTS.map((name) => (
-            <CheckRow key={name} role='radio' label={t(`qr.layouts.${name}.label`)} detail={t(`qr.layouts.${name}.detail`)} isChecked={name === layout} onPress={() => setLayout(name)} />
+            <CheckRow
+              key={name}
+              role='radio'
+              label={t(`qr.layouts.${name}.label`)}
+              detail={t(`qr.layouts.${name}.detail`)}
+              isChecked={name === layout}
+              onPress={() => setLayout(name)}
+            />
           ))}
         </FramedSection>
-        <ChipGroup label={t('qr.paper')} options={Object.keys(PAPER_SIZES).map((value) => ({ value, label: t(`qr.papers.${value}`) }))} value={paperSize} onChange={setPaperSize} />
+        <ChipGroup
+          label={t('qr.paper')}
+          options={Object.keys(PAPER_SIZES).map((value) => ({ value, label: t(`qr.papers.${value}`) }))}
+          value={paperSize}
+          onChange={setPaperSize}
+        />
       </ScreenScroll>
     </Screen>
   )

@@ -19,7 +19,9 @@ const DEFAULT_HOURS = { start: '19:00', end: '02:00' }
 function ScheduleFields ({ schedule, timeZones, onChange }) {
   const { t } = useTranslation()
   const { TimePicker } = useServices().adapters.timePicker
-  const renderPicker = (name) => <TimePicker label={t(`schedule.${name}`)} time={schedule[name]} onChange={(time) => onChange({ ...schedule, [name]: time })} />
+  const renderPicker = (name) => (
+    <TimePicker label={t(`schedule.${name}`)} time={schedule[name]} onChange={(time) => onChange({ ...schedule, [name]: time })} />
+  )
   return (
     <>
       <FramedSection title={t('schedule.hours')} hasRows>
@@ -29,7 +31,14 @@ function ScheduleFields ({ schedule, timeZones, onChange }) {
       {schedule.start === schedule.end && <Banner tone='error' text={t('schedule.sameTimes')} />}
       <FramedSection title={t('schedule.timeZone')} hasRows>
         {timeZones.map((tz) => (
-          <CheckRow key={tz} role='radio' label={tz.replace(/_/g, ' ')} detail={tz === getTimeZone() && t('schedule.deviceZone')} isChecked={tz === schedule.tz} onPress={() => onChange({ ...schedule, tz })} />
+          <CheckRow
+            key={tz}
+            role='radio'
+            label={tz.replace(/_/g, ' ')}
+            detail={tz === getTimeZone() && t('schedule.deviceZone')}
+            isChecked={tz === schedule.tz}
+            onPress={() => onChange({ ...schedule, tz })}
+          />
         ))}
       </FramedSection>
     </>
@@ -57,8 +66,20 @@ export function ScheduleScreen () {
     <Screen title={t('schedule.title')} footer={footer}>
       <ScreenScroll>
         <FramedSection title={t('cue.window.label')} hasRows>
-          <CheckRow role='radio' label={t('schedule.manual.label')} detail={t('schedule.manual.detail')} isChecked={!isDaily} onPress={() => setIsDaily(false)} />
-          <CheckRow role='radio' label={t('schedule.daily.label')} detail={t('schedule.daily.detail')} isChecked={isDaily} onPress={() => setIsDaily(true)} />
+          <CheckRow
+            role='radio'
+            label={t('schedule.manual.label')}
+            detail={t('schedule.manual.detail')}
+            isChecked={!isDaily}
+            onPress={() => setIsDaily(false)}
+          />
+          <CheckRow
+            role='radio'
+            label={t('schedule.daily.label')}
+            detail={t('schedule.daily.detail')}
+            isChecked={isDaily}
+            onPress={() => setIsDaily(true)}
+          />
         </FramedSection>
         {isDaily && <ScheduleFields schedule={dailySchedule} timeZones={[...new Set([booth.timeZone, getTimeZone()])]} onChange={setDailySchedule} />}
       </ScreenScroll>

@@ -40,12 +40,18 @@ export function DeleteAccountScreen ({ onBack }) {
   const openConfirmation = form.handleSubmit(() => setIsConfirmOpen(true))
 
   return (
-    <AccountPage title={title} footer={<SubmitFooter label={title} variant='destructive' error={error} isPending={isPending} onPress={openConfirmation} />} onBack={onBack}>
+    <AccountPage
+      title={title}
+      footer={<SubmitFooter label={title} variant='destructive' error={error} isPending={isPending} onPress={openConfirmation} />}
+      onBack={onBack}
+    >
       <AppText>{t(`${keyPrefix}.text`, { email })}</AppText>
       <PasswordField control={form.control} hintText={t('account.delete.passwordHint')} enterKeyHint='done' />
       {isOwner && (
         <FramedSection title={t('account.delete.effectsTitle')} hasRows>
-          {Object.entries(ICONS_BY_EFFECT).map(([effectName, icon]) => <ListRow key={effectName} icon={icon} label={t(`account.delete.effects.${effectName}`)} />)}
+          {Object.entries(ICONS_BY_EFFECT).map(([effectName, icon]) => (
+            <ListRow key={effectName} icon={icon} label={t(`account.delete.effects.${effectName}`)} />
+          ))}
         </FramedSection>
       )}
       <ConfirmSheet

@@ -15,7 +15,9 @@ export function NightScreen () {
   const { data: cues, error } = useSessionCues(sessionId)
   return (
     <Screen title={t('tonight.setList')} actions={<ShareCardButton sessionId={sessionId} cues={cues} />}>
-      {cues ? <SetList cues={cues} caption={cues.length > 0 && formatSessionDate({ cues, language: i18n.language })} /> : <LoadingState error={error} />}
+      {cues
+        ? <SetList cues={cues} caption={cues.length > 0 && formatSessionDate({ cues, language: i18n.language })} />
+        : <LoadingState error={error} />}
     </Screen>
   )
 }

@@ -16,7 +16,9 @@ export function ShareCardScreen () {
 
   return (
     <Screen title={t('tonight.shareCard')}>
-      {cues ? <ScreenScroll><EmptyState icon='weather-night' title={t('tonight.empty.title')} text={t('tonight.empty.text')} /></ScreenScroll> : <LoadingState error={error} />}
+      {cues
+        ? <ScreenScroll><EmptyState icon='weather-night' title={t('tonight.empty.title')} text={t('tonight.empty.text')} /></ScreenScroll>
+        : <LoadingState error={error} />}
     </Screen>
   )
 }

@@ -40,9 +40,18 @@ export function TonightScreen () {
   )
   const sessionActions = (
     <ButtonRow>
-      {isOwner && <Button label={t('tonight.history.title')} icon='history' size='small' style={styles.action} onPress={() => navigate(PATHS.nights)} />}
+      {isOwner && (
+        <Button label={t('tonight.history.title')} icon='history' size='small' style={styles.action} onPress={() => navigate(PATHS.nights)} />
+      )}
       {Boolean(activeSessionId) && (
-        <Button label={t('tonight.end.action')} icon='power' size='small' isDisabled={!isOnline} style={styles.action} onPress={() => setEndingSessionId(activeSessionId)} />
+        <Button
+          label={t('tonight.end.action')}
+          icon='power'
+          size='small'
+          isDisabled={!isOnline}
+          style={styles.action}
+          onPress={() => setEndingSessionId(activeSessionId)}
+        />
       )}
     </ButtonRow>
   )
