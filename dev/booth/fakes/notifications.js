@@ -1,14 +1,13 @@
-/** Holds the displayed alerts. The permission prompt is refused while isRefusing is set. */
+/** Holds the displayed alerts. The permission prompt is always accepted. */
 export function createFakeNotifications () {
   const alertsByPath = new Map()
   let isPermitted = false
   let onPress = null
 
-  const notifications = {
-    isRefusing: false,
+  return {
     fetchIsPermitted: async () => isPermitted,
     async requestPermission () {
-      isPermitted = !notifications.isRefusing
+      isPermitted = true
       return isPermitted
     },
     async showAlert (alert) {
@@ -22,5 +21,4 @@ export function createFakeNotifications () {
     getAlerts: () => [...alertsByPath.values()],
     pressAlert: (alert) => onPress(alert.path)
   }
-  return notifications
 }

@@ -12,7 +12,10 @@ export function createMediaStore ({ firebase }) {
     /** Takes a file from imagePicker with a purpose, 'cover' or 'shelf'. Returns `{ url }`, the same on a retry. */
     async upload ({ imageId, base64, purpose }) {
       if (base64.length > MAX_UPLOAD_BASE64_LENGTH) {
-        throw createCodedError({ code: ERROR_CODES.IMAGE_TOO_LARGE, message: `base64 length=${base64.length} exceeds maxLength=${MAX_UPLOAD_BASE64_LENGTH}` })
+        throw createCodedError({
+          code: ERROR_CODES.IMAGE_TOO_LARGE,
+          message: `base64 length=${base64.length} exceeds maxLength=${MAX_UPLOAD_BASE64_LENGTH}`
+        })
       }
       return backend.callFunction('uploadImage', { imageId, base64, purpose }, { timeoutMs: UPLOAD_TIMEOUT_MS })
     },

@@ -6,6 +6,7 @@ import { showToast } from '#booth/components/common/toast.jsx'
 import { getCueTitle } from '#shared/queue/cue-text.js'
 import { getOrderBetween } from '#shared/queue/queue-order.js'
 
+import { selectRecordById } from './crate.js'
 import { actionEnded, changeStarted, selectPlayingCue, selectWaitingCues } from './queue.js'
 import { showError } from './show-error.js'
 
@@ -65,20 +66,30 @@ export function finishCue (cue) {
   return runCueAction({ functionName: 'finishCue', input: { cueId: cue.id }, changes: [{ cueId: cue.id, fields: { status: 'played' } }] })
 }
 
+export function offerPassUndo (cue) {
+  return offerUndo({ cue, textKey: 'cue.passedToast' })
+}
+
 export function passCue (cue) {
   return (dispatch) => dispatch(runCueAction({
     functionName: 'passCue',
     input: { cueId: cue.id },
     changes: [{ cueId: cue.id, fields: { status: 'passed' } }],
-    onSuccess: () => dispatch(offerUndo({ cue, textKey: 'cue.passedToast' }))
+    onSuccess: () => dispatch(offerPassUndo(cue))
   }))
 }
 
 /** Rejects on failure instead of showing it, so that the reply sheet keeps the text. */
 export function sendReply ({ cue, reply, shouldPass }) {
+  return (dispatch, getState, { backend }) => backend.callFunction(shouldPass ? 'passCue' : 'replyToCue', { cueId: cue.id, reply })
+}
+
+/** Rejects on failure. Playing now ends the playing cue, so it offers the same Undo as playCue. */
+export function createOperatorCue ({ recordId, trackPosition, shouldPlayNow }) {
   return async (dispatch, getState, { backend }) => {
-    await backend.callFunction(shouldPass ? 'passCue' : 'replyToCue', { cueId: cue.id, reply })
-    if (shouldPass) dispatch(offerUndo({ cue, textKey: 'cue.passedToast' }))
+    const cue = { id: nanoid(), title: selectRecordById(getState(), recordId).title }
+    await backend.callFunction('createOperatorCue', { cueId: cue.id, recordId, trackPosition, shouldPlayNow })
+    if (shouldPlayNow) dispatch(offerUndo({ cue, textKey: 'cue.playingToast' }))
   }
 }
 

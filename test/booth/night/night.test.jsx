@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
 
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native'
+import { disableNetwork } from 'firebase/firestore'
 
 import { selectBooth } from '#booth/store/account.js'
 import { foregroundChanged } from '#booth/store/connection.js'
-import { updateRecord } from '#booth/store/crate-edits.js'
+import { addRecord, updateRecord } from '#booth/store/crate-edits.js'
 import { selectRecordById } from '#booth/store/crate.js'
+import { createOperatorCue } from '#booth/store/cue-actions.js'
+import { selectUnsentEditCount } from '#booth/store/edit-queue.js'
 import { selectWaitingCues } from '#booth/store/queue.js'
 import { createGuestClient, createOwnerClient } from '#test/booth/support/clients.js'
 import { pressButton, pressControl } from '#test/booth/support/controls.js'
@@ -62,6 +65,41 @@ describe('the Cue', () => {
     await pressButton('Undo')
 
     await waitFor(() => expect(screen.getAllByTestId('cue-row')[0]).toHaveTextContent(/Promise/))
+  })
+
+  test('Send and pass offers Undo after its sheet has closed', async () => {
+    await renderNight(['Promise'])
+    await pressButton('Reply')
+    await pressButton('Great pick.')
+
+    await pressButton('Send and pass')
+    await waitFor(() => expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen())
+
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen()
+  })
+
+  test('Undo after Play now resumes the cue that was playing', async () => {
+    const { store } = await renderNight(['Promise'])
+    await pressButton('Play')
+    await screen.findByText('Playing “Promise”')
+    const recordId = await store.dispatch(addRecord({ fields: { artist: 'Sade', title: 'Stronger' } }))
+    await waitFor(() => expect(selectUnsentEditCount(store.getState())).toBe(0))
+    await store.dispatch(createOperatorCue({ recordId, trackPosition: null, shouldPlayNow: true }))
+    await screen.findByText('Stronger')
+
+    await pressButton('Undo')
+
+    await waitFor(() => expect(screen.getByTestId('now-playing')).toHaveTextContent(/Promise/))
+  })
+
+  test('after a restart without a connection, says that the cues are not loaded', async () => {
+    const { adapters, client, unmount } = await renderNight(['Promise'])
+    unmount()
+    await disableNetwork(client.firebase.firestore)
+
+    renderBooth({ client, adapters })
+
+    expect(await screen.findByText(/cues appear as soon as/)).toBeOnTheScreen()
   })
 
   test('the row menu reorders without dragging', async () => {

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { PATHS } from '#booth/routes.js'
 import { selectRecords } from '#booth/store/crate.js'
 import { createOwnerClient } from '#test/booth/support/clients.js'
+import { pressButton } from '#test/booth/support/controls.js'
 import { renderBooth } from '#test/booth/support/render-booth.jsx'
 import { drawShelfPhoto } from '#test/support/shelf-photo.js'
 
@@ -15,10 +16,6 @@ async function openShelfScreen () {
   await screen.findByRole('tab', { name: 'Crate' })
   app.openPath(PATHS.shelfPhoto)
   return app
-}
-
-async function pressButton (name) {
-  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('a refused camera offers the system settings', async () => {

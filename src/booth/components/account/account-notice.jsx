@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
   slipHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   spread: { justifyContent: 'space-between' },
-  email: { flex: 1 }
+  email: { flex: 1, minWidth: 0 }
 })

@@ -29,9 +29,9 @@ export function getLookupStatus ({ record, isOnline }) {
 function TrackLine ({ track }) {
   return (
     <View accessible style={styles.track}>
-      <AppText variant='secondary' color='textMuted' style={styles.position}>{track.position}</AppText>
+      <AppText variant='secondary' color='textMuted' isAccessory style={styles.position}>{track.position}</AppText>
       <AppText variant='secondary' numberOfLines={1} style={styles.fill}>{track.title}</AppText>
-      {Boolean(track.durationSec) && <AppText variant='secondary' color='textMuted'>{formatDuration(track.durationSec)}</AppText>}
+      {Boolean(track.durationSec) && <AppText variant='secondary' color='textMuted' isAccessory>{formatDuration(track.durationSec)}</AppText>}
     </View>
   )
 }

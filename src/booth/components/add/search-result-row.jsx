@@ -37,7 +37,7 @@ export function SearchResultRow ({ album }) {
   const crateMark = (
     <View style={styles.crateMark}>
       <Icon name='check' size={16} color='success' />
-      <AppText variant='label' color='success'>{t('add.search.inCrate')}</AppText>
+      <AppText variant='label' color='success' isAccessory>{t('add.search.inCrate')}</AppText>
     </View>
   )
   return <RecordRow record={album} trailing={crateMark} onPress={() => navigate(generatePath(PATHS.record, { recordId }))} />

@@ -29,7 +29,7 @@ export function BpmReadout ({ roomBpm, onOpenSheet }) {
     return (
       <Touchable hitSlop={SPACE.sm} style={[styles.readout, styles.centered]} onPress={() => roomBpm.startListening()}>
         <Icon name='microphone-outline' size={16} />
-        <AppText variant='liveLabel'>{t('cue.bpm.start')}</AppText>
+        <AppText variant='liveLabel' isAccessory>{t('cue.bpm.start')}</AppText>
       </Touchable>
     )
   }
@@ -37,9 +37,9 @@ export function BpmReadout ({ roomBpm, onOpenSheet }) {
   const reading = formatBpmReading(roomBpm.bpm)
   return (
     <Touchable aria-label={t('cue.bpm.reading', { bpm: reading })} hitSlop={SPACE.sm} style={styles.readout} onPress={onOpenSheet}>
-      <AppText variant='liveLabel' color='textMuted'>{t('cue.bpm.room')}</AppText>
+      <AppText variant='liveLabel' color='textMuted' isAccessory>{t('cue.bpm.room')}</AppText>
       <AppText variant='headline'>{reading}</AppText>
-      <AppText variant='liveLabel' color='textMuted'>{t('cue.bpm.unit')}</AppText>
+      <AppText variant='liveLabel' color='textMuted' isAccessory>{t('cue.bpm.unit')}</AppText>
     </Touchable>
   )
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useAnnouncement } from '#booth/hooks/use-announcement.js'
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { getErrorText } from '#booth/i18n/error-text.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
@@ -13,14 +14,15 @@ import { Touchable } from './touchable.jsx'
 /** tone is 'warning' or 'error'. */
 export function Banner ({ text, icon = 'alert-circle-outline', tone = 'warning', actionLabel, onAction }) {
   const styles = useStyles()
+  const isStacked = useLayout().isLargeText
   useAnnouncement(text)
 
   return (
-    <View role='alert' aria-live='polite' style={[styles.banner, styles[tone]]}>
-      <Icon name={icon} size={20} color={tone} />
-      <AppText variant='secondary' color={tone} style={styles.text}>{text}</AppText>
+    <View role='alert' aria-live='polite' style={[styles.banner, !isStacked && styles.row, styles[tone]]}>
+      {!isStacked && <Icon name={icon} size={20} color={tone} />}
+      <AppText variant='secondary' color={tone} style={[styles.text, !isStacked && styles.rowText]}>{text}</AppText>
       {onAction && (
-        <Touchable style={styles.action} onPress={onAction}>
+        <Touchable style={[styles.action, !isStacked && styles.rowAction]} onPress={onAction}>
           <AppText variant='button' color={tone}>{actionLabel}</AppText>
         </Touchable>
       )}
@@ -36,9 +38,12 @@ export function ErrorBanner ({ error, onRetry }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.lg },
+  banner: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.lg },
   warning: { backgroundColor: colors.warningBackground },
   error: { backgroundColor: colors.errorBackground },
-  text: { flex: 1, paddingVertical: SPACE.sm },
-  action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', minHeight: MIN_TOUCH_SIZE }
+  text: { paddingVertical: SPACE.sm },
+  action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  rowText: { flex: 1 },
+  rowAction: { maxWidth: '40%' }
 }))

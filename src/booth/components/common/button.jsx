@@ -10,8 +10,6 @@ import { Touchable } from './touchable.jsx'
 
 const HEIGHTS = { small: 36, medium: MIN_TOUCH_SIZE, large: 52 }
 const TEXT_COLORS = { primary: 'onAccent', outline: 'text', destructive: 'error', text: 'textMuted' }
-// A small button shares a header row with the title.
-const MAX_SMALL_SCALE = 1.2
 
 /** variant is 'primary' (a screen's one main action), 'outline', 'destructive' or 'text'. */
 export function Button ({ label, icon, variant = 'outline', size = 'medium', isPending = false, isDisabled = false, style, ...touchableProps }) {
@@ -32,8 +30,8 @@ export function Button ({ label, icon, variant = 'outline', size = 'medium', isP
         variant={variant === 'text' ? 'secondary' : 'button'}
         color={color}
         isCentered
+        isAccessory={size === 'small'}
         style={styles.label}
-        {...(size === 'small' && { maxFontSizeMultiplier: MAX_SMALL_SCALE })}
       >
         {label}
       </AppText>

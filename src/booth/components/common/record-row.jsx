@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { formatDetails } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
@@ -14,13 +15,14 @@ export function RecordRow ({
   isFramed = false, style, onPress, ...touchableProps
 }) {
   const styles = useStyles()
+  const { isLargeText } = useLayout()
   const rowStyle = [styles.row, isFramed ? styles.framedRow : styles.listRow, style]
   const content = (
     <>
       {leading}
       <Cover record={record} size={isFramed ? 44 : 56} />
       <View style={styles.texts}>
-        <AppText variant={isFramed ? 'secondaryStrong' : 'bodyStrong'} color={titleColor} numberOfLines={1}>{title}</AppText>
+        <AppText variant={isFramed ? 'secondaryStrong' : 'bodyStrong'} color={titleColor} numberOfLines={isLargeText ? 2 : 1}>{title}</AppText>
         <AppText variant='secondary' color='textMuted' numberOfLines={1}>{detail}</AppText>
       </View>
       {trailing}

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
@@ -9,11 +10,13 @@ import { Touchable } from './touchable.jsx'
 /** The counterpart of RecordRow for a list whose items have no cover. */
 export function TextRow ({ title, detail, detailColor = 'textMuted', leading, trailing, onPress }) {
   const styles = useStyles()
+  const { isLargeText } = useLayout()
+
   return (
     <Touchable style={styles.row} onPress={onPress}>
       {leading}
       <View style={styles.texts}>
-        <AppText variant='bodyStrong' numberOfLines={1}>{title}</AppText>
+        <AppText variant='bodyStrong' numberOfLines={isLargeText ? 2 : 1}>{title}</AppText>
         <AppText variant='secondary' color={detailColor} numberOfLines={2}>{detail}</AppText>
       </View>
       <View style={styles.trailing}>{trailing}</View>

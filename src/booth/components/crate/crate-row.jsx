@@ -46,7 +46,9 @@ export const CrateRow = memo(function CrateRow ({ record, query, isChecked, onPr
           <View style={styles.statuses}>
             {statuses.map(({ icon, color }) => <Icon key={icon} name={icon} size={14} color={color} />)}
           </View>
-          {captions.map((caption, index) => <AppText key={index} variant='caption' color='textMuted' numberOfLines={1}>{caption}</AppText>)}
+          {captions.map((caption, index) => (
+            <AppText key={index} variant='caption' color='textMuted' isAccessory numberOfLines={1}>{caption}</AppText>
+          ))}
         </View>
       }
       onPress={() => onPress(record.id)}

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { PinnedBanners } from '#booth/components/common/pinned-banners.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
 import { useLayout } from '#booth/hooks/use-layout.js'
 import { formatCount } from '#shared/text/format.js'
@@ -35,7 +36,7 @@ export function RecordListScreen ({ records, setId, banners, emptyState, searchA
   return (
     <Screen {...screenProps}>
       <View style={styles.content}>
-        {banners}
+        <PinnedBanners>{banners}</PinnedBanners>
         <View style={styles.list}>
           {records.length > 0
             ? <RecordBrowser view={view} selection={selection} searchAccessory={searchAccessory} />

@@ -6,10 +6,9 @@ import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
 import { MuteSheet } from '#booth/components/inbox/mute-sheet.jsx'
 import { moveCue } from '#booth/store/cue-actions.js'
-import { selectIsQueueLoaded, selectWaitingCues } from '#booth/store/queue.js'
+import { selectWaitingCues } from '#booth/store/queue.js'
 
 import { CueMenuSheet } from './cue-menu-sheet.jsx'
 import { CueRow } from './cue-row.jsx'
@@ -24,7 +23,6 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20
 export function CueList ({ header }) {
   const dispatch = useDispatch()
   const cues = useSelector(selectWaitingCues)
-  const isLoaded = useSelector(selectIsQueueLoaded)
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS).hitSlop({ right: 0, width: 52 }), [])
   const [tappedCueId, setTappedCueId] = useState(null)
   const [sheet, setSheet] = useState({ name: null, cue: null })
@@ -50,7 +48,7 @@ export function CueList ({ header }) {
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={styles.content}
         ListHeaderComponent={<>{header}{cues.length > 0 && <QueueSummary cues={cues} />}</>}
-        ListEmptyComponent={isLoaded ? <EmptyQueue /> : <SkeletonRows rowCount={4} />}
+        ListEmptyComponent={<EmptyQueue />}
         onReorder={({ to }) => dispatch(moveCue({ cue: draggedCueRef.current, targetIndex: to }))}
       />
       {sheet.cue && (

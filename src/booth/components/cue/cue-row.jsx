@@ -66,7 +66,7 @@ export const CueRow = memo(function CueRow ({ cue: waitingCue, isExpanded, onExp
   const handlePlay = () => dispatch(playCue(cue))
 
   return (
-    <Animated.View role='listitem' testID='cue-row' style={[styles.row, isNew && !isMotionReduced && SLIDE_IN_ANIMATION]}>
+    <Animated.View testID='cue-row' style={[styles.row, isNew && !isMotionReduced && SLIDE_IN_ANIMATION]}>
       <View style={styles.firstLine}>
         <CueSummary cue={cue} isExpanded={isExpanded} onPress={() => onExpand(cue.id)} />
         {!isExpanded && !isCompact && (

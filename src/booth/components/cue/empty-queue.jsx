@@ -4,12 +4,14 @@ import { useNavigate } from 'react-router-native'
 
 import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
+import { SkeletonRows } from '#booth/components/common/skeleton.jsx'
 import { QrActions } from '#booth/components/qr/qr-actions.jsx'
 import { QrCard } from '#booth/components/qr/qr-card.jsx'
 import { PATHS } from '#booth/routes.js'
 import { selectIsOwner } from '#booth/store/account.js'
+import { selectIsOnline } from '#booth/store/connection.js'
 import { selectIsCrateLoaded, selectRecordCount } from '#booth/store/crate.js'
-import { selectPlayingCue, selectSessionCues } from '#booth/store/queue.js'
+import { selectIsQueueLoaded, selectPlayingCue, selectSessionCues } from '#booth/store/queue.js'
 
 const selectNeedsRecords = (state) => selectIsOwner(state) && selectIsCrateLoaded(state) && selectRecordCount(state) === 0
 
@@ -19,6 +21,11 @@ export function EmptyQueue () {
   const hasEarlierCues = useSelector(selectSessionCues).length > 0
   const isPlaying = Boolean(useSelector(selectPlayingCue))
   const needsRecords = useSelector(selectNeedsRecords)
+  const isLoaded = useSelector(selectIsQueueLoaded)
+  const isOnline = useSelector(selectIsOnline)
+
+  if (!isLoaded && isOnline) return <SkeletonRows rowCount={4} />
+  if (!isLoaded) return <EmptyState icon='wifi-off' title={t('account.offline.title')} text={t('cue.empty.notLoaded')} />
 
   return (
     <EmptyState

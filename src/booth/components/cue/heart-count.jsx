@@ -11,7 +11,7 @@ export function HeartCount ({ count, isLive = false }) {
   return (
     <View accessible role='img' aria-label={t('cue.heartCount', { count })} style={styles.count}>
       <Icon name={isLive ? 'heart' : 'heart-outline'} size={isLive ? 20 : 16} color={color} />
-      <AppText variant={isLive ? 'bodyStrong' : 'secondary'} color={color}>{count}</AppText>
+      <AppText variant={isLive ? 'bodyStrong' : 'secondary'} color={color} isAccessory>{count}</AppText>
     </View>
   )
 }

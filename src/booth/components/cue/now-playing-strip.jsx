@@ -29,7 +29,7 @@ export function NowPlayingStrip () {
           <AppText variant='secondaryStrong' numberOfLines={1}>{cue ? getCueTitle(cue) : t('cue.nothingPlaying')}</AppText>
           {cue && <AppText variant='secondary' color='textMuted' numberOfLines={1}>{cue.artist}</AppText>}
         </View>
-        <AppText variant='liveLabel'>{t('cue.waitingCount', { count: waitingCount })}</AppText>
+        <AppText variant='liveLabel' isAccessory>{t('cue.waitingCount', { count: waitingCount })}</AppText>
       </Touchable>
     </LivePanel>
   )

@@ -1,20 +1,17 @@
-import { nanoid } from '@reduxjs/toolkit'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
-import { useServices } from '#booth/hooks/use-services.js'
 import { selectIsOnline } from '#booth/store/connection.js'
-import { playCue } from '#booth/store/cue-actions.js'
+import { createOperatorCue, playCue } from '#booth/store/cue-actions.js'
 import { selectPlayingCue, selectWaitingCues } from '#booth/store/queue.js'
 
 /** Plays or cues one of the operator's own picks. If the record is already waiting, Play now plays that cue. */
 export function OperatorCueActions ({ recordId, trackPosition = null }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { backend } = useServices()
   const isOnline = useSelector(selectIsOnline)
   const playingCue = useSelector(selectPlayingCue)
   const waitingCues = useSelector(selectWaitingCues)
@@ -23,7 +20,7 @@ export function OperatorCueActions ({ recordId, trackPosition = null }) {
   const isPlaying = playingCue?.recordId === recordId && (trackPosition === null || playingCue.trackPosition === trackPosition)
 
   const [createCue, { isPending }] = useAsyncAction(({ shouldPlayNow }) => (
-    backend.callFunction('createOperatorCue', { cueId: nanoid(), recordId, trackPosition, shouldPlayNow })
+    dispatch(createOperatorCue({ recordId, trackPosition, shouldPlayNow }))
   ))
   const isDisabled = !isOnline || isPending
 

@@ -28,7 +28,7 @@ export function WindowToggle ({ isOpen, toggleWindow }) {
       onPress={toggleWindow}
     >
       <StatusDot color={color} />
-      <AppText variant='button' color={color} maxFontSizeMultiplier={1.2}>{t(isOpen ? 'cue.window.open' : 'cue.window.closed')}</AppText>
+      <AppText variant='button' color={color} isAccessory>{t(isOpen ? 'cue.window.open' : 'cue.window.closed')}</AppText>
     </Touchable>
   )
 }

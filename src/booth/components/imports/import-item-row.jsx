@@ -19,7 +19,9 @@ export function ImportItemRow ({ item, kind, style, onPress }) {
   const name = formatItemName(item)
   const content = (
     <>
-      <AppText variant='secondary' color='textMuted'>{kind === 'csv' ? t('imports.rowNumber', { number: item.number }) : `#${item.number}`}</AppText>
+      <AppText variant='secondary' color='textMuted' isAccessory>
+        {kind === 'csv' ? t('imports.rowNumber', { number: item.number }) : `#${item.number}`}
+      </AppText>
       <View style={styles.texts}>
         {reasonTexts.map((text) => <AppText key={text} variant='secondary' numberOfLines={5}>{text}</AppText>)}
         {Boolean(name) && <AppText variant='secondary' color={reasonTexts.length > 0 ? 'textMuted' : 'text'} numberOfLines={2}>{name}</AppText>}

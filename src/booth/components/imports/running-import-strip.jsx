@@ -23,7 +23,7 @@ export function RunningImportStrip () {
     <LivePanel style={styles.panel}>
       <Touchable style={styles.strip} onPress={() => navigate(generatePath(PATHS.import, { importId: runningImport.id }))}>
         <View style={styles.label}><LiveLabel text={t(`imports.phases.${progress.phase}`)} /></View>
-        <AppText variant='liveLabel'>{formatImportProgress(progress)}</AppText>
+        <AppText variant='liveLabel' isAccessory>{formatImportProgress(progress)}</AppText>
       </Touchable>
     </LivePanel>
   )

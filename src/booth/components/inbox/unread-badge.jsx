@@ -9,7 +9,7 @@ export function UnreadBadge ({ count, style }) {
   if (!count) return null
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant='captionStrong' color='onAccent' isCentered maxFontSizeMultiplier={1.2}>{count}</AppText>
+      <AppText variant='captionStrong' color='onAccent' isCentered isAccessory>{count}</AppText>
     </View>
   )
 }

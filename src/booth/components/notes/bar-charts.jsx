@@ -39,7 +39,7 @@ function Column ({ bar: { onPress, ...bar }, peakCount, hasLabel }) {
         {bar.count > 0 && <View style={[styles.bar, bar.count === peakCount && styles.peakBar, { height: bar.count / peakCount * PLOT_HEIGHT }]} />}
       </View>
       <View style={styles.axisLabel}>
-        {hasLabel && <AppText variant='caption' color='textMuted' isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>{bar.label}</AppText>}
+        {hasLabel && <AppText variant='caption' color='textMuted' isCentered numberOfLines={1} isAccessory>{bar.label}</AppText>}
       </View>
     </>
   )

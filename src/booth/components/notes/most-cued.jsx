@@ -21,10 +21,10 @@ export function MostCued () {
   const navigate = useNavigate()
   const { data: recordStats, error } = useLiveQuery(getMostCuedQuery(useSelector(selectBoothId)))
   const records = useSelector((state) => recordStats?.map(({ id }) => selectRecordById(state, id)), shallowEqual)
-  const entries = recordStats?.map(({ cueCount }, index) => ({
-    cueCount,
-    record: records[index]
-  })).filter(({ record }) => record).slice(0, RANK_COUNT)
+  const entries = recordStats
+    ?.map(({ cueCount }, index) => ({ cueCount, record: records[index] }))
+    .filter(({ record }) => record)
+    .slice(0, RANK_COUNT)
 
   return (
     <FramedSection title={t('notes.mostCued')} hasRows>
@@ -36,8 +36,8 @@ export function MostCued () {
           record={record}
           detail={record.artist}
           isFramed
-          leading={<AppText variant='headline' color='textMuted' style={styles.rank}>{index + 1}</AppText>}
-          trailing={<AppText variant='secondary' color='textMuted'>{t('notes.cueCount', { count: cueCount })}</AppText>}
+          leading={<AppText variant='headline' color='textMuted' isAccessory style={styles.rank}>{index + 1}</AppText>}
+          trailing={<AppText variant='secondary' color='textMuted' isAccessory>{t('notes.cueCount', { count: cueCount })}</AppText>}
           onPress={() => navigate(generatePath(PATHS.record, { recordId: record.id }))}
         />
       ))}

@@ -41,7 +41,7 @@ export function ProNotes () {
   const figures = aggregate && [
     { label: t('notes.nights'), count: aggregate.sessionCount },
     { label: t('notes.cues'), count: aggregate.cueCount },
-    { label: t('tonight.hearts'), count: aggregate.heartCount }
+    { label: t('tonight.hearts', { count: aggregate.heartCount }), count: aggregate.heartCount }
   ]
 
   return (

@@ -40,7 +40,7 @@ export function PlanSlip ({ booth, entitlement }) {
         const maxCount = getPlanLimits(booth)[limitName]
         return (
           <View key={limitName} accessible style={styles.usage}>
-            <AppText variant='secondary' style={styles.usageName}>{t(`plan.usage.${limitName}`)}</AppText>
+            <AppText variant='secondary'>{t(`plan.usage.${limitName}`)}</AppText>
             <AppText variant='secondaryStrong'>{maxCount === Infinity ? t('plan.unlimited') : t('plan.usedOfMax', { usedCount, maxCount })}</AppText>
           </View>
         )
@@ -51,6 +51,5 @@ export function PlanSlip ({ booth, entitlement }) {
 
 const styles = StyleSheet.create({
   planName: { textTransform: 'uppercase' },
-  usage: { flexDirection: 'row', gap: SPACE.md },
-  usageName: { flex: 1 }
+  usage: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md }
 })

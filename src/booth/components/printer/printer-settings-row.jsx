@@ -3,14 +3,15 @@ import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { ListRow } from '#booth/components/common/list-row.jsx'
+import { ProTag } from '#booth/components/plan/pro-tag.jsx'
 import { PATHS } from '#booth/routes.js'
-import { selectIsOwner } from '#booth/store/account.js'
+import { selectPrinterStatus } from '#booth/store/tickets.js'
 
 import { PrinterStatusLabel } from './printer-status-label.jsx'
 
 export function PrinterSettingsRow () {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const isOwner = useSelector(selectIsOwner)
-  return isOwner && <ListRow label={t('device.printer.title')} accessory={<PrinterStatusLabel />} onPress={() => navigate(PATHS.printer)} />
+  const accessory = useSelector(selectPrinterStatus) === 'needsPro' ? <ProTag /> : <PrinterStatusLabel />
+  return <ListRow label={t('device.printer.title')} accessory={accessory} onPress={() => navigate(PATHS.printer)} />
 }

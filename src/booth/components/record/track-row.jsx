@@ -7,9 +7,9 @@ import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
 export function TrackRow ({ position, title, durationText, style, ...touchableProps }) {
   return (
     <Touchable style={[styles.row, style]} {...touchableProps}>
-      <AppText variant='secondary' color='textMuted' numberOfLines={1} style={styles.position}>{position}</AppText>
+      <AppText variant='secondary' color='textMuted' isAccessory numberOfLines={1} style={styles.position}>{position}</AppText>
       <AppText numberOfLines={2} style={styles.title}>{title}</AppText>
-      <AppText variant='secondary' color='textMuted'>{durationText}</AppText>
+      <AppText variant='secondary' color='textMuted' isAccessory>{durationText}</AppText>
     </Touchable>
   )
 }

@@ -30,7 +30,7 @@ export function OpenTonightButton ({ set, ...buttonProps }) {
     return (
       <View role='status' style={styles.status}>
         <StatusDot color='success' />
-        <AppText variant='button' color='success' style={styles.statusText}>{t('crate.sets.isOpen')}</AppText>
+        <AppText variant='button' color='success' isAccessory style={styles.statusText}>{t('crate.sets.isOpen')}</AppText>
       </View>
     )
   }

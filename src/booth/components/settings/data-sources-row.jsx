@@ -6,7 +6,8 @@ import { ListRow } from '#booth/components/common/list-row.jsx'
 import { Sheet } from '#booth/components/common/sheet.jsx'
 
 // Discogs prescribes this wording, so it is not translated.
-const DISCOGS_NOTICE = 'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.'
+const DISCOGS_NOTICE = 'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
+  '‘Discogs’ is a trademark of Zink Media, LLC.'
 
 export function DataSourcesRow () {
   const { t } = useTranslation()

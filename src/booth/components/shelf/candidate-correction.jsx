@@ -8,7 +8,6 @@ import { CatalogSearch } from '#booth/components/add/catalog-search.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { RecordRow } from '#booth/components/common/record-row.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
-import { useHardwareBack } from '#booth/hooks/use-screen.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 import { CandidateNameSheet } from './candidate-name-sheet.jsx'
@@ -17,12 +16,14 @@ import { SpineStrip } from './spine-strip.jsx'
 export function CandidateCorrection ({ photo, candidate, onChoose, onClose }) {
   const { t } = useTranslation()
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false)
-  useHardwareBack(onClose)
   const typeInButton = <Button icon='keyboard-outline' label={t('shelf.correction.typeIn')} onPress={() => setIsNameSheetOpen(true)} />
   return (
     <Screen title={t('shelf.correction.title')} footer={typeInButton} onBack={onClose}>
       <View style={styles.strip}><SpineStrip photo={photo} candidate={candidate} /></View>
-      <CatalogSearch initialText={candidate.phrases.join(' ')} renderAlbum={(album) => <RecordRow record={album} onPress={() => onChoose(album)} />} />
+      <CatalogSearch
+        initialText={candidate.phrases.join(' ')}
+        renderAlbum={(album) => <RecordRow record={album} onPress={() => onChoose(album)} />}
+      />
       <CandidateNameSheet isOpen={isNameSheetOpen} candidate={candidate} onSubmit={onChoose} onClose={() => setIsNameSheetOpen(false)} />
     </Screen>
   )

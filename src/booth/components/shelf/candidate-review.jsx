@@ -29,7 +29,11 @@ function ReviewSummary ({ candidates, setConfirmed }) {
         {t('shelf.review.summary', { spineCount: candidates.length, matchCount: candidates.filter(({ album }) => album).length })}
       </AppText>
       {addableCandidates.length > 0 && (
-        <Button size='small' label={t(hasSuggestion ? 'shelf.review.confirmAll' : 'shelf.review.clearAll')} onPress={() => setConfirmed(addableCandidates, hasSuggestion)} />
+        <Button
+          size='small'
+          label={t(hasSuggestion ? 'shelf.review.confirmAll' : 'shelf.review.clearAll')}
+          onPress={() => setConfirmed(addableCandidates, hasSuggestion)}
+        />
       )}
     </View>
   )
@@ -64,7 +68,9 @@ export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, o
         data={candidates}
         renderItem={renderCandidate}
         keyExtractor={({ number }) => String(number)}
-        ListHeaderComponent={isSearchIncomplete ? <Banner text={t('shelf.review.searchIncomplete')} actionLabel={t('common.retry')} onAction={onRetry} /> : null}
+        ListHeaderComponent={isSearchIncomplete
+          ? <Banner text={t('shelf.review.searchIncomplete')} actionLabel={t('common.retry')} onAction={onRetry} />
+          : null}
         ListFooterComponent={listFooter}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableChange}
@@ -74,7 +80,15 @@ export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, o
 }
 
 const useStyles = createStylesHook((colors) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
   summaryText: { flex: 1 },
   listFooter: { alignItems: 'center', gap: SPACE.md, padding: SPACE.xl }
 }))

@@ -18,7 +18,7 @@ function AlbumRow ({ candidate: { number, album, status }, onToggle, onCorrect }
   const { t } = useTranslation()
   const isConfirmed = status === 'confirmed'
   const rowProps = status === 'inCrate'
-    ? { trailing: <AppText variant='label' color='success'>{t('add.search.inCrate')}</AppText> }
+    ? { trailing: <AppText variant='label' color='success' isAccessory>{t('add.search.inCrate')}</AppText> }
     : { trailing: <CheckMark isChecked={isConfirmed} />, role: 'checkbox', 'aria-checked': isConfirmed, onPress: onToggle }
   return (
     <View style={styles.albumLine}>

@@ -36,7 +36,16 @@ export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
   function renderOutline ({ number, box }) {
     const points = getBoxCorners(box).map(({ x, y }) => `${x * scale},${y * scale}`).join(' ')
     const isVisible = visibleNumbers.includes(number)
-    return <Polygon key={number} points={points} fill={colors.accent} fillOpacity={isVisible ? 0.55 : 0} stroke={isVisible ? colors.accent : colors.paper} strokeOpacity={isVisible ? 1 : 0.45} />
+    return (
+      <Polygon
+        key={number}
+        points={points}
+        fill={colors.accent}
+        fillOpacity={isVisible ? 0.55 : 0}
+        stroke={isVisible ? colors.accent : colors.paper}
+        strokeOpacity={isVisible ? 1 : 0.45}
+      />
+    )
   }
 
   function renderMarker ({ number, x, y }) {
@@ -60,5 +69,14 @@ export function PhotoOverview ({ photo, candidates, visibleNumbers }) {
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: { alignItems: 'center', overflow: 'hidden', backgroundColor: colors.disc },
-  marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center', width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 1, borderColor: colors.onSelection, backgroundColor: colors.selection }
+  marker: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 1,
+    borderColor: colors.onSelection,
+    backgroundColor: colors.selection
+  }
 }))

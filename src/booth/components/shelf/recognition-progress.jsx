@@ -10,6 +10,7 @@ import { Banner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { LiveLabel, LivePanel } from '#booth/components/common/live-panel.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
+import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { getErrorText } from '#booth/i18n/error-text.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { ERROR_CODES, getErrorCode } from '#shared/error-codes.js'
@@ -26,10 +27,13 @@ const SCAN_ANIMATION = {
 
 function PhasePanel ({ phase }) {
   const { t } = useTranslation()
+  const title = t(`shelf.progress.${phase}.title`)
+  useAnnouncement(title)
+
   return (
     <LivePanel role='status' aria-live='polite'>
       <LiveLabel text={t('shelf.progress.step', { step: PHASES.indexOf(phase) + 1, stepCount: PHASES.length })} />
-      <AppText variant='headline'>{t(`shelf.progress.${phase}.title`)}</AppText>
+      <AppText variant='headline'>{title}</AppText>
       <AppText variant='secondary'>{t(`shelf.progress.${phase}.text`)}</AppText>
     </LivePanel>
   )
@@ -41,7 +45,9 @@ export function RecognitionProgress ({ uri, phase, error, onRetry, onRetake }) {
   const isMotionReduced = useReducedMotion()
   const footer = (
     <>
-      {error && !UNUSABLE_PHOTO_CODES.includes(getErrorCode(error)) && <Button variant='primary' size='large' label={t('common.retry')} onPress={onRetry} />}
+      {error && !UNUSABLE_PHOTO_CODES.includes(getErrorCode(error)) && (
+        <Button variant='primary' size='large' label={t('common.retry')} onPress={onRetry} />
+      )}
       <Button label={t(error ? 'shelf.retake' : 'common.cancel')} onPress={onRetake} />
     </>
   )

@@ -3,16 +3,16 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
-import { Banner, ErrorBanner } from '#booth/components/common/banner.jsx'
+import { ErrorBanner } from '#booth/components/common/banner.jsx'
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { TextEntrySheet } from '#booth/components/crate/text-entry-sheet.jsx'
+import { UpgradeBanner } from '#booth/components/plan/upgrade-controls.jsx'
 import { useAsyncAction } from '#booth/hooks/use-async-action.js'
+import { useRemainingRecordCount } from '#booth/hooks/use-imports.js'
 import { useStartImport } from '#booth/hooks/use-start-import.js'
 import { selectIsOnline } from '#booth/store/connection.js'
-import { selectMaxDocumentCount, selectRecordCount } from '#booth/store/crate.js'
-import { upgradeOpened } from '#booth/store/upgrade.js'
 import { recordFieldsSchema } from '#shared/schemas/record.js'
 import { truncateText } from '#shared/text/user-text.js'
 
@@ -23,15 +23,10 @@ function formatShortLocation (text) {
   return shortText === text ? text : `${shortText}…`
 }
 
-function selectRemainingRecordCount (state) {
-  return Math.max(0, selectMaxDocumentCount(state, 'records') - selectRecordCount(state))
-}
-
 export function ReviewFooter ({ albums }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const isOnline = useSelector(selectIsOnline)
-  const remainingCount = useSelector(selectRemainingRecordCount)
+  const remainingCount = useRemainingRecordCount()
   const startImport = useStartImport('importShelfRecords')
   const [shelfLocation, setShelfLocation] = useState(null)
   const [isLocationOpen, setIsLocationOpen] = useState(false)
@@ -44,11 +39,14 @@ export function ReviewFooter ({ albums }) {
   return (
     <>
       <ErrorBanner error={error} />
-      {albums.length > remainingCount && (
-        <Banner text={t('shelf.review.overLimit', { count: remainingCount })} actionLabel={t('common.seePro')} onAction={() => dispatch(upgradeOpened('records'))} />
-      )}
+      {albums.length > remainingCount && <UpgradeBanner reason='records' text={t('shelf.review.overLimit', { count: remainingCount })} />}
       <ButtonRow>
-        <Button size='large' icon='map-marker-outline' label={shelfLocation ? formatShortLocation(shelfLocation) : t('shelf.location.button')} onPress={() => setIsLocationOpen(true)} />
+        <Button
+          size='large'
+          icon='map-marker-outline'
+          label={shelfLocation ? formatShortLocation(shelfLocation) : t('shelf.location.button')}
+          onPress={() => setIsLocationOpen(true)}
+        />
         <Button
           variant='primary'
           size='large'

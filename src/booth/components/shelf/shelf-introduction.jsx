@@ -2,14 +2,13 @@
 
 import { useTranslation } from 'react-i18next'
 
-import { Banner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
 import { FramedSection } from '#booth/components/common/framed-section.jsx'
 import { ListRow } from '#booth/components/common/list-row.jsx'
+import { PermissionBanner } from '#booth/components/common/permission-banner.jsx'
 import { OfflineImportBanner } from '#booth/components/imports/offline-import-banner.jsx'
 import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
-import { useServices } from '#booth/hooks/use-services.js'
 
 import { ShelfIllustration } from './shelf-illustration.jsx'
 
@@ -17,7 +16,6 @@ const TIP_ICONS = { distance: 'arrow-expand-horizontal', light: 'lightbulb-on-ou
 
 export function ShelfIntroduction ({ isCameraRefused, onPick }) {
   const { t } = useTranslation()
-  const { systemSettings } = useServices().adapters
   const footer = (
     <>
       <Button variant='primary' size='large' icon='camera-outline' label={t('shelf.takePhoto')} onPress={() => onPick('camera')} />
@@ -26,13 +24,13 @@ export function ShelfIntroduction ({ isCameraRefused, onPick }) {
   )
   return (
     <Screen title={t('shelf.title')} footer={footer}>
-      {isCameraRefused
-        ? <Banner icon='camera-off-outline' text={t('shelf.cameraRefused')} actionLabel={t('common.openSettings')} onAction={() => systemSettings.openSettings()} />
-        : <OfflineImportBanner />}
+      {isCameraRefused ? <PermissionBanner icon='camera-off-outline' text={t('shelf.cameraRefused')} /> : <OfflineImportBanner />}
       <ScreenScroll>
         <EmptyState illustration={<ShelfIllustration />} title={t('shelf.introduction.title')} text={t('shelf.introduction.text')} />
         <FramedSection title={t('shelf.tips.title')} hasRows>
-          {Object.entries(TIP_ICONS).map(([name, icon]) => <ListRow key={name} icon={icon} label={t(`shelf.tips.${name}.label`)} detail={t(`shelf.tips.${name}.detail`)} />)}
+          {Object.entries(TIP_ICONS).map(([name, icon]) => (
+            <ListRow key={name} icon={icon} label={t(`shelf.tips.${name}.label`)} detail={t(`shelf.tips.${name}.detail`)} />
+          ))}
         </FramedSection>
       </ScreenScroll>
     </Screen>

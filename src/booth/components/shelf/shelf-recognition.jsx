@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
-import { Screen } from '#booth/components/layout/screen.jsx'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useDiscardGuard } from '#booth/hooks/use-screen.js'
 
 import { CandidateCorrection } from './candidate-correction.jsx'
 import { CandidateReview } from './candidate-review.jsx'
 import { RecognitionProgress } from './recognition-progress.jsx'
 import { useCandidates } from './use-candidates.js'
-import { useRecognition } from './use-shelf-photo.js'
+import { useRecognition } from './use-recognition.js'
 
 export function ShelfRecognition ({ file, onRetake }) {
   const { t } = useTranslation()
@@ -26,9 +26,11 @@ export function ShelfRecognition ({ file, onRetake }) {
   if (candidates.length === 0) {
     return (
       <Screen title={t('shelf.title')}>
-        <EmptyState icon='image-search-outline' title={t('shelf.empty.title')} text={t('shelf.empty.text')}>
-          <Button variant='primary' size='large' label={t('shelf.retake')} onPress={onRetake} />
-        </EmptyState>
+        <ScreenScroll>
+          <EmptyState icon='image-search-outline' title={t('shelf.empty.title')} text={t('shelf.empty.text')}>
+            <Button variant='primary' size='large' label={t('shelf.retake')} onPress={onRetake} />
+          </EmptyState>
+        </ScreenScroll>
       </Screen>
     )
   }
@@ -43,7 +45,14 @@ export function ShelfRecognition ({ file, onRetake }) {
   return (
     <View style={styles.fill}>
       <View aria-hidden={Boolean(correctedCandidate)} style={styles.fill}>
-        <CandidateReview photo={photo} candidates={candidates} setConfirmed={setConfirmed} onCorrect={setCorrectedCandidate} onRetry={retryRecognition} onRetake={onRetake} />
+        <CandidateReview
+          photo={photo}
+          candidates={candidates}
+          setConfirmed={setConfirmed}
+          onCorrect={setCorrectedCandidate}
+          onRetry={retryRecognition}
+          onRetake={onRetake}
+        />
       </View>
       {correctedCandidate && (
         <View style={StyleSheet.absoluteFill}>

@@ -21,7 +21,13 @@ export function SpineStrip ({ photo, candidate: { number, box } }) {
   return (
     <View style={styles.strip}>
       <AppText variant='captionStrong' color='onSelection' isCentered allowFontScaling={false} style={styles.number}>{number}</AppText>
-      <PhotoRegion photo={photo} box={box} scale={scale} width={box.length * scale + SPACE.lg} height={Math.max(box.thickness * scale, NUMBER_SIZE)} />
+      <PhotoRegion
+        photo={photo}
+        box={box}
+        scale={scale}
+        width={box.length * scale + SPACE.lg}
+        height={Math.max(box.thickness * scale, NUMBER_SIZE)}
+      />
     </View>
   )
 }

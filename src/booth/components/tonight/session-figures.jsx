@@ -6,8 +6,8 @@ export function SessionFigures ({ summary }) {
   const { t } = useTranslation()
   const figures = [
     { label: t('tonight.played'), count: summary.playedCount },
-    { label: t('tonight.guests'), count: summary.guestCount },
-    { label: t('tonight.hearts'), count: summary.heartCount }
+    { label: t('tonight.guests', { count: summary.guestCount }), count: summary.guestCount },
+    { label: t('tonight.hearts', { count: summary.heartCount }), count: summary.heartCount }
   ]
   return <FigureRow figures={figures} />
 }

@@ -20,7 +20,7 @@ function renderPlayedCue ({ item: cue }) {
       record={cue}
       title={getCueTitle(cue)}
       titleColor={cue.status === 'playing' ? 'accentText' : 'text'}
-      leading={<AppText variant='secondary' color='textMuted'>{formatClockTime({ timeMs: cue.playedAt })}</AppText>}
+      leading={<AppText variant='secondary' color='textMuted' isAccessory>{formatClockTime({ timeMs: cue.playedAt })}</AppText>}
       trailing={<HeartCount count={cue.hearts} />}
     />
   )

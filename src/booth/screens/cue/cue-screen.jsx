@@ -7,6 +7,7 @@ import { BpmChip, BpmReadout } from '#booth/components/bpm/bpm-controls.jsx'
 import { BpmSheet } from '#booth/components/bpm/bpm-sheet.jsx'
 import { useRoomBpm } from '#booth/components/bpm/use-room-bpm.js'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
+import { PinnedBanners } from '#booth/components/common/pinned-banners.jsx'
 import { CueList } from '#booth/components/cue/cue-list.jsx'
 import { NowPlayingCard } from '#booth/components/cue/now-playing-card.jsx'
 import { WindowBanner, WindowToggle } from '#booth/components/cue/window-controls.jsx'
@@ -44,8 +45,10 @@ export function CueScreen () {
 
   return (
     <Screen title={t('cue.title')} actions={actions}>
-      <WindowBanner {...cueWindow} />
-      <MissedTicketsBanner />
+      <PinnedBanners>
+        <WindowBanner {...cueWindow} />
+        <MissedTicketsBanner />
+      </PinnedBanners>
       <CueList header={listHeader} />
       <BpmSheet isOpen={isBpmSheetOpen} roomBpm={roomBpm} onClose={() => setIsBpmSheetOpen(false)} />
     </Screen>

@@ -33,9 +33,9 @@ function ImportRow ({ importDocument }) {
   const progress = getImportProgress(importDocument)
   const trailing = (
     <>
-      <AppText variant='caption' color='textMuted'>{formatDate({ timeMs: createdAt, language: i18n.language })}</AppText>
-      {progress && <AppText variant='caption' color='accentText'>{formatImportProgress(progress)}</AppText>}
-      {status in COLORS_BY_STATUS && <AppText variant='label' color={COLORS_BY_STATUS[status]}>{t(`imports.history.${status}`)}</AppText>}
+      <AppText variant='caption' color='textMuted' isAccessory>{formatDate({ timeMs: createdAt, language: i18n.language })}</AppText>
+      {progress && <AppText variant='caption' color='accentText' isAccessory>{formatImportProgress(progress)}</AppText>}
+      {status in COLORS_BY_STATUS && <AppText variant='label' color={COLORS_BY_STATUS[status]} isAccessory>{t(`imports.history.${status}`)}</AppText>}
     </>
   )
   return (

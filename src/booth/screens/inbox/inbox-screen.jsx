@@ -36,7 +36,7 @@ export function InboxScreen () {
       detailColor={guest.boothUnreadCount > 0 ? 'text' : 'textMuted'}
       trailing={
         <>
-          {Boolean(guest.lastMessageAt) && <AppText variant='caption' color='textMuted'>{formatRecentTime(guest.lastMessageAt)}</AppText>}
+          {Boolean(guest.lastMessageAt) && <AppText variant='caption' color='textMuted' isAccessory>{formatRecentTime(guest.lastMessageAt)}</AppText>}
           <UnreadBadge count={guest.boothUnreadCount} />
         </>
       }

@@ -28,7 +28,7 @@ export function GuestStatsScreen () {
       trailing={
         <>
           <HeartCount count={guest.heartCount} />
-          <AppText variant='caption' color='textMuted'>{formatRecentTime(guest.lastSeen)}</AppText>
+          <AppText variant='caption' color='textMuted' isAccessory>{formatRecentTime(guest.lastSeen)}</AppText>
         </>
       }
       onPress={() => navigate(generatePath(PATHS.thread, { guestId: guest.id }))}

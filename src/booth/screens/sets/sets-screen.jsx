@@ -7,6 +7,7 @@ import { generatePath, useNavigate } from 'react-router-native'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { EmptyState } from '#booth/components/common/empty-state.jsx'
+import { PinnedBanners } from '#booth/components/common/pinned-banners.jsx'
 import { ReadOnlyBanner, SyncBanner } from '#booth/components/crate/crate-banners.jsx'
 import { CratePlaceholder } from '#booth/components/crate/crate-placeholder.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
@@ -32,8 +33,10 @@ export function SetsScreen () {
       titleDetail={hasSets && countText}
       actions={hasSets && <Button label={t('crate.sets.new')} icon='plus' variant='primary' size='small' onPress={startNewSet} />}
     >
-      <SyncBanner offlineText={t('crate.sets.offline')} />
-      {readOnlyCount > 0 && <ReadOnlyBanner subject='sets' count={readOnlyCount} />}
+      <PinnedBanners>
+        <SyncBanner offlineText={t('crate.sets.offline')} />
+        {readOnlyCount > 0 && <ReadOnlyBanner subject='sets' count={readOnlyCount} />}
+      </PinnedBanners>
       {hasSets && (
         <FlashList
           data={sets}

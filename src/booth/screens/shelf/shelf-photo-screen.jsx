@@ -2,7 +2,7 @@
 
 import { ShelfIntroduction } from '#booth/components/shelf/shelf-introduction.jsx'
 import { ShelfRecognition } from '#booth/components/shelf/shelf-recognition.jsx'
-import { usePhotoPicker } from '#booth/components/shelf/use-shelf-photo.js'
+import { usePhotoPicker } from '#booth/components/shelf/use-photo-picker.js'
 
 export function ShelfPhotoScreen () {
   const { file, isCameraRefused, pickPhoto, clearPhoto } = usePhotoPicker()

@@ -44,6 +44,7 @@ export default {
     title: 'No cues yet',
     noneWaiting: 'No cues waiting',
     text: 'Put this code on your tables. Guests pick from your crate.',
+    notLoaded: 'Tonight’s cues appear as soon as you’re back online.',
     needsRecords: 'Guests scan this code to pick from your crate. Give them something to find.',
     addRecords: 'Fill your crate'
   },

@@ -3,8 +3,10 @@ export default {
   setList: 'Set list',
   shareCard: 'Share card',
   played: 'Played',
-  guests: 'Guests',
-  hearts: 'Hearts',
+  guests_one: 'Guest',
+  guests_other: 'Guests',
+  hearts_one: 'Heart',
+  hearts_other: 'Hearts',
   lastNight: 'Latest night · {{date}}',
   empty: {
     title: 'Nothing played yet',

@@ -5,7 +5,7 @@ export default {
   retake: '別の写真を使う',
   cameraRefused: 'カメラへのアクセスがオフです。許可するか、写真を選んでください。',
   introduction: {
-    title: '棚ごとまとめて登録',
+    title: '棚ごとまとめて追加',
     text: '背表紙を読み取り、1枚ずつ確認して追加します。写真は読み取り後すぐに削除されます。'
   },
   tips: {

@@ -3,8 +3,8 @@ export default {
   setList: 'セットリスト',
   shareCard: 'カードを共有',
   played: '再生',
-  guests: 'ゲスト',
-  hearts: 'ハート',
+  guests_other: 'ゲスト',
+  hearts_other: 'ハート',
   lastNight: '前回の記録 · {{date}}',
   empty: {
     title: 'まだ再生していません',

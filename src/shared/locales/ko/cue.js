@@ -42,6 +42,7 @@ export default {
     title: '아직 신청곡이 없어요',
     noneWaiting: '대기 중인 곡이 없어요',
     text: '이 코드를 테이블에 놓아 두세요. 손님이 음반을 골라 신청해요.',
+    notLoaded: '다시 연결되면 오늘 밤 신청곡이 바로 표시돼요.',
     needsRecords: '손님은 이 코드로 음반을 골라요. 먼저 음반을 추가해 주세요.',
     addRecords: '음반 추가하기'
   },

@@ -54,7 +54,7 @@ export default {
     add_other: '{{count, number}}장 추가'
   },
   location: {
-    button: '위치',
+    button: '선반',
     title: '선반 위치',
     hint: '이 사진으로 추가하는 모든 음반에 저장돼요.'
   },

@@ -3,8 +3,8 @@ export default {
   setList: '세트리스트',
   shareCard: '카드 공유',
   played: '재생',
-  guests: '손님',
-  hearts: '하트',
+  guests_other: '손님',
+  hearts_other: '하트',
   lastNight: '최근 기록 · {{date}}',
   empty: {
     title: '아직 튼 음반이 없어요',

@@ -1,25 +1,9 @@
-// The steps from picking a shelf photo to its candidates.
-
 import { useEffect, useState } from 'react'
 
-import { useAsyncAction } from '#booth/hooks/use-async-action.js'
 import { useServices } from '#booth/hooks/use-services.js'
-import { MAX_IMAGE_SIZES } from '#shared/images/image-limits.js'
 
 const RECOGNITION_TIMEOUT_MS = 180_000
 const INITIAL_STATUS = { phase: 'uploading', result: null, error: null }
-
-export function usePhotoPicker () {
-  const { imagePicker } = useServices().adapters
-  const [file, setFile] = useState(null)
-  const [isCameraRefused, setIsCameraRefused] = useState(false)
-  const [pickPhoto] = useAsyncAction(async (source) => {
-    const result = await imagePicker.pickImage({ source, maxSize: MAX_IMAGE_SIZES.shelf })
-    setIsCameraRefused(Boolean(result?.isPermissionDenied))
-    if (result && !result.isPermissionDenied) setFile(result)
-  })
-  return { file, isCameraRefused, pickPhoto, clearPhoto: () => setFile(null) }
-}
 
 /** Uploads and recognizes file. Returns `{ phase, result, error, retryRecognition }`; phase is the step that runs or failed. */
 export function useRecognition (file) {
