@@ -44,7 +44,7 @@ export function createDataRouter ({ context, catalogReader }) {
     const forceRefresh = cachedBooth !== null && cachedBooth.activeSetId !== (request.query.set ?? null)
     const booth = forceRefresh ? await catalogReader.fetchBooth({ qrSlug, forceRefresh }) : cachedBooth
     if (!booth) return response.sendStatus(404)
-    Object.assign(response.locals, { booth, forceRefresh })
+    Object.assign(response.locals, { booth, forceRefresh: forceRefresh || request.query.revalidate === 'true' })
     next()
   }
 

@@ -6,17 +6,17 @@ function getApiUrl ({ booth, path, params }) {
 }
 
 /** Returns null for a 404. */
-async function fetchJson ({ booth, path, signal }) {
-  const url = getApiUrl({ booth, path })
+async function fetchJson ({ booth, path, params, signal }) {
+  const url = getApiUrl({ booth, path, params })
   const response = await fetch(url, { signal })
   if (response.status === 404) return null
   if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`)
   return response.json()
 }
 
-/** Returns `{ version, lastChangeMs, facets, rows }`, or null when the booth does not exist. */
-export function fetchCatalog ({ booth, signal }) {
-  return fetchJson({ booth, path: 'catalog', signal })
+/** Returns `{ version, lastChangeMs, facets, rows }`, or null when the booth does not exist. shouldRevalidate bypasses the server's cache. */
+export function fetchCatalog ({ booth, shouldRevalidate, signal }) {
+  return fetchJson({ booth, path: 'catalog', params: shouldRevalidate ? { revalidate: true } : {}, signal })
 }
 
 /** Returns `{ version, trackTitles }`, with one array of titles for each row of that version of the catalog. */

@@ -20,7 +20,7 @@ import styles from './display-page.module.css'
 
 const MAX_QUEUE_ROW_COUNT = 4
 
-function NowPlaying ({ boothName }) {
+function NowPlaying ({ boothName, isOpen }) {
   const t = useTranslator()
   const nowPlaying = useSelector(selectNowPlaying)
   const heartCount = useSelector(selectPublicHeartCount)
@@ -28,13 +28,13 @@ function NowPlaying ({ boothName }) {
     <section className={styles.nowPlaying}>
       {nowPlaying && <h2 className={liveStyles.label}>{formatDetails([t('nowPlaying.title'), heartCount > 0 && `♥ ${formatCount(heartCount)}`])}</h2>}
       <CoverWithDisc record={nowPlaying ?? { artist: boothName, title: boothName }} size='50vmin' isSpinning={Boolean(nowPlaying)} />
-      <p className={styles.title}>{nowPlaying ? getCueTitle(nowPlaying) : t('display.idleTitle')}</p>
+      <p className={styles.title}>{nowPlaying ? getCueTitle(nowPlaying) : t(isOpen ? 'display.idleTitle' : 'display.closedTitle')}</p>
       {nowPlaying && <p className={`${textStyles.oneLine} ${styles.artist}`}>{formatCueSubtitle(nowPlaying)}</p>}
     </section>
   )
 }
 
-function UpNext () {
+function UpNext ({ isOpen }) {
   const t = useTranslator()
   const queueEntries = useSelector(selectQueueEntries)
   const hiddenCount = queueEntries.length - MAX_QUEUE_ROW_COUNT
@@ -46,7 +46,7 @@ function UpNext () {
           <li key={entry.cueId}><span className={textStyles.title}>{index + 1}</span><CueSummary cue={entry} coverSize='8vmin' /></li>
         ))}
       </ol>
-      {queueEntries.length === 0 && <p className={textStyles.muted}>{t('display.emptyQueue')}</p>}
+      {queueEntries.length === 0 && <p className={textStyles.muted}>{t(isOpen ? 'display.emptyQueue' : 'errors.WINDOW_CLOSED')}</p>}
       {hiddenCount > 0 && <p className={textStyles.secondary}>{t('display.more', { count: hiddenCount })}</p>}
     </section>
   )
@@ -55,15 +55,16 @@ function UpNext () {
 export function DisplayPage () {
   const t = useTranslator()
   const { name, qrSlug, windowState } = useSelector(selectBooth)
+  const isOpen = windowState === 'open'
   useWakeLock()
   return (
     <main className={`${liveStyles.panel} ${styles.display}`}>
       <h1 className={`${textStyles.title} ${textStyles.oneLine} ${styles.boothName}`}>{name}</h1>
-      <NowPlaying boothName={name} />
-      <UpNext />
+      <NowPlaying boothName={name} isOpen={isOpen} />
+      <UpNext isOpen={isOpen} />
       <div className={styles.invitation}>
         <QrCode url={getGuestUrl({ guestBaseUrl: location.origin, qrSlug })} label={t('display.qrLabel')} className={styles.qrCode} />
-        <p className={textStyles.title}>{t(windowState === 'open' ? 'display.scan' : 'header.closed')}</p>
+        <p className={textStyles.title}>{t(isOpen ? 'display.scan' : 'display.scanToBrowse')}</p>
       </div>
       <div className={styles.connection}><ReconnectingBanner /></div>
     </main>

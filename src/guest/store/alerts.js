@@ -11,12 +11,13 @@ export const alertsSlice = createSlice({
       prepare: (alert) => ({ payload: { ...alert, id: nanoid() } }),
       reducer: (state, { payload }) => [...state.filter((alert) => alert.kind !== payload.kind), payload]
     },
-    alertDismissed: (state, { payload: alertId }) => state.filter((alert) => alert.id !== alertId)
+    alertDismissed: (state, { payload: alertId }) => state.filter((alert) => alert.id !== alertId),
+    cueAlertsDismissed: (state, { payload: cueId }) => state.filter((alert) => alert.cue?.id !== cueId)
   },
   selectors: {
     selectAlerts: (state) => state
   }
 })
 
-export const { alertAdded, alertDismissed } = alertsSlice.actions
+export const { alertAdded, alertDismissed, cueAlertsDismissed } = alertsSlice.actions
 export const { selectAlerts } = alertsSlice.selectors

@@ -6,15 +6,20 @@ import { parseCatalogRow } from '#shared/guest-page/catalog-rows.js'
 
 /** recordCount is the size of the whole catalog, or null while that is unknown. */
 export function createCatalogState ({ rows, facets, recordCount }) {
-  return { records: rows.map(parseCatalogRow), recordCount, facets, hasTrackTitles: false }
+  return { records: rows.map(parseCatalogRow), recordCount, facets, recordsWithTracks: null, invalidationCount: 0 }
 }
 
 export const catalogSlice = createSlice({
   name: 'catalog',
   initialState: {},
   reducers: {
-    // Immer skips a frozen array. It would otherwise walk every track of every record.
-    catalogReceived: (state, { payload }) => ({ ...payload, records: Object.freeze(payload.records), recordCount: payload.records.length })
+    // Immer skips a frozen array. It would otherwise walk every record and every track.
+    recordsReceived (state, { payload: { records, facets } }) {
+      Object.assign(state, { records: Object.freeze(records), recordCount: records.length, facets, recordsWithTracks: null })
+    },
+    recordsWithTracksReceived (state, { payload }) { state.recordsWithTracks = Object.freeze(payload) },
+    /** The server has refused a record that the catalog lists. */
+    catalogInvalidated (state) { state.invalidationCount += 1 }
   },
   selectors: {
     selectRecords: (state) => state.records,
@@ -22,11 +27,12 @@ export const catalogSlice = createSlice({
     selectRecordCount: (state) => state.recordCount,
     selectFacets: (state) => state.facets,
     selectHasAllRecords: (state) => state.records.length === state.recordCount,
-    selectHasTrackTitles: (state) => state.hasTrackTitles
+    selectRecordsWithTracks: (state) => state.recordsWithTracks,
+    selectInvalidationCount: (state) => state.invalidationCount
   }
 })
 
-export const { catalogReceived } = catalogSlice.actions
+export const { recordsReceived, recordsWithTracksReceived, catalogInvalidated } = catalogSlice.actions
 export const {
-  selectRecords, selectRecordById, selectRecordCount, selectFacets, selectHasAllRecords, selectHasTrackTitles
+  selectRecords, selectRecordById, selectRecordCount, selectFacets, selectHasAllRecords, selectRecordsWithTracks, selectInvalidationCount
 } = catalogSlice.selectors

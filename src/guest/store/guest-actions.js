@@ -3,16 +3,19 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { getBoothPath } from '#shared/documents/paths.js'
-import { getErrorCode } from '#shared/error-codes.js'
+import { ERROR_CODES, getErrorCode } from '#shared/error-codes.js'
 
 import { alertAdded } from './alerts.js'
 import { selectBooth } from './booth.js'
+import { catalogInvalidated } from './catalog.js'
 import { cueDraftChanged, messageAccepted, messageDraftChanged, selectCueDraft, selectMessageDraft } from './drafts.js'
 import { cueAccepted, selectProfile } from './guest.js'
 import { selectLanguage } from './locale.js'
 import { preferencesChanged, selectNickname } from './preferences.js'
 import { selectPublicHeartCount } from './queue.js'
 import { receiptsChanged, selectReceipts } from './receipts.js'
+
+const STALE_CATALOG_CODES = [ERROR_CODES.RECORD_NOT_OPEN, ERROR_CODES.RECORD_NOT_FOUND]
 
 function callBoothFunction (functionName, input) {
   return async (dispatch, getState, { loadBackend }) => {
@@ -34,7 +37,12 @@ export function submitCueDraft ({ recordId, trackPosition }) {
     const draft = selectCueDraft(getState(), recordId)
     const cueId = draft.cueId ?? nanoid()
     dispatch(cueDraftChanged({ recordId, cueId }))
-    await dispatch(callBoothFunction('createCue', { cueId, recordId, trackPosition, note: draft.note, ...selectSender(getState()) }))
+    try {
+      await dispatch(callBoothFunction('createCue', { cueId, recordId, trackPosition, note: draft.note, ...selectSender(getState()) }))
+    } catch (error) {
+      if (STALE_CATALOG_CODES.includes(getErrorCode(error))) dispatch(catalogInvalidated())
+      throw error
+    }
     dispatch(cueAccepted({ recordId, cueId }))
   }
 }

@@ -1,40 +1,29 @@
-// Loads the catalog and then its track titles, and loads both again when the open set changes or the page resumes.
+// Loads the catalog and then its track titles. Guests cannot listen to records, so both load again whenever they may
+// have changed.
 
 import { fetchCatalog, fetchTrackTitles } from '#guest/backend/catalog-api.js'
 import { retryRequest } from '#guest/backend/retry-request.js'
 import { boothDeleted, selectBooth } from '#guest/store/booth.js'
-import { catalogReceived } from '#guest/store/catalog.js'
+import { recordsReceived, recordsWithTracksReceived, selectInvalidationCount, selectRecordCount } from '#guest/store/catalog.js'
 import { connectionChanged } from '#guest/store/connection.js'
 import { subscribeToValue } from '#guest/store/subscribe-to-value.js'
-import { parseCatalogRow } from '#shared/guest-page/catalog-rows.js'
-import { createSearchIndex } from '#shared/search/search-records.js'
 
+import { createIndexedRecords } from './indexed-records.js'
 import { subscribeToResume } from './page-lifecycle.js'
 
-const INDEX_BATCH_SIZE = 20
-const MAX_TASK_DURATION_MS = 12
+const POLL_INTERVAL_MS = 120_000
+const EMPTY_POLL_INTERVAL_MS = 10_000
 
-/** Parses and indexes rows in short tasks. In one task, a large crate would freeze a slow phone for a second. */
-async function createIndexedRecords ({ rows, trackTitles }) {
-  const records = []
-  while (records.length < rows.length) {
-    await new Promise((resolve) => setTimeout(resolve))
-    const deadlineMs = performance.now() + MAX_TASK_DURATION_MS
-    while (records.length < rows.length && performance.now() < deadlineMs) {
-      const batch = rows.slice(records.length, records.length + INDEX_BATCH_SIZE).map((row, batchIndex) => (
-        { ...parseCatalogRow(row), tracks: trackTitles?.[records.length + batchIndex].map((title) => ({ title })) }
-      ))
-      createSearchIndex({ records: batch })
-      records.push(...batch)
-    }
-  }
-  return records
+function selectRefreshKey (state) {
+  const { activeSetId, windowState } = selectBooth(state)
+  return [activeSetId, windowState, selectInvalidationCount(state)].join()
 }
 
 /** Resolves when the first request for the records has succeeded or failed. */
 export function startCatalogSync ({ store }) {
-  const { dispatch } = store
+  const { dispatch, getState } = store
   let abortController = null
+  let pollTimer
   let completeRevision = null
   let resolveFirstAttempt
   const firstAttemptPromise = new Promise((resolve) => { resolveFirstAttempt = resolve })
@@ -44,35 +33,44 @@ export function startCatalogSync ({ store }) {
     resolveFirstAttempt()
   }
 
-  async function publishCatalog ({ rows, facets, trackTitles, signal }) {
-    const records = await createIndexedRecords({ rows, trackTitles })
-    signal.throwIfAborted()
-    dispatch(catalogReceived({ records, facets, hasTrackTitles: Boolean(trackTitles) }))
-  }
-
-  async function loadCatalog (signal) {
-    const booth = selectBooth(store.getState())
-    const catalog = await fetchCatalog({ booth, signal })
+  async function loadCatalog ({ shouldRevalidate, signal }) {
+    const booth = selectBooth(getState())
+    const catalog = await fetchCatalog({ booth, shouldRevalidate, signal })
     reportConnection(true)
     if (!catalog) return dispatch(boothDeleted())
-    const revision = `${catalog.version}:${catalog.lastChangeMs}`
+    const { version, lastChangeMs, rows, facets } = catalog
+    const revision = `${version}:${lastChangeMs}`
     if (revision === completeRevision) return
     completeRevision = null
 
-    const [titles] = await Promise.all([fetchTrackTitles({ booth, signal }), publishCatalog({ ...catalog, signal })])
-    if (titles?.version !== catalog.version) throw new Error(`track titles of version=${titles?.version} do not fit version=${catalog.version}`)
-    await publishCatalog({ ...catalog, ...titles, signal })
+    const [titles] = await Promise.all([
+      fetchTrackTitles({ booth, signal }),
+      createIndexedRecords({ rows, signal }).then((records) => dispatch(recordsReceived({ records, facets })))
+    ])
+    if (titles?.version !== version) throw new Error(`track titles of version=${titles?.version} do not fit version=${version}`)
+    dispatch(recordsWithTracksReceived(await createIndexedRecords({ rows, trackTitles: titles.trackTitles, signal })))
     completeRevision = revision
   }
 
-  function refreshCatalog () {
+  async function refreshCatalog ({ shouldRevalidate }) {
+    clearTimeout(pollTimer)
     abortController?.abort()
     abortController = new AbortController()
     const { signal } = abortController
-    retryRequest({ signal, sendRequest: () => loadCatalog(signal), onFailure: () => reportConnection(false) })
+    await retryRequest({ signal, sendRequest: () => loadCatalog({ shouldRevalidate, signal }), onFailure: () => reportConnection(false) })
+    if (!signal.aborted) schedulePoll()
   }
 
-  subscribeToValue({ store, selectValue: (state) => selectBooth(state).activeSetId, onValue: refreshCatalog })
-  subscribeToResume(refreshCatalog)
+  // A hidden page stops polling until it resumes.
+  function schedulePoll () {
+    const isEmpty = selectRecordCount(getState()) === 0
+    pollTimer = setTimeout(() => {
+      if (!document.hidden) refreshCatalog({ shouldRevalidate: isEmpty })
+    }, isEmpty ? EMPTY_POLL_INTERVAL_MS : POLL_INTERVAL_MS)
+  }
+
+  // The first request needs no revalidation, since the server has just done that for the HTML.
+  subscribeToValue({ store, selectValue: selectRefreshKey, onValue () { refreshCatalog({ shouldRevalidate: abortController !== null }) } })
+  subscribeToResume(() => refreshCatalog({ shouldRevalidate: true }))
   return firstAttemptPromise
 }

@@ -1,6 +1,6 @@
 // Listens to the guest's own documents, and raises an alert for each change that they should notice.
 
-import { alertAdded } from '#guest/store/alerts.js'
+import { alertAdded, cueAlertsDismissed } from '#guest/store/alerts.js'
 import { selectBooth } from '#guest/store/booth.js'
 import { cuesReceived, messagesReceived, profileReceived, selectGuestCues, selectMessages } from '#guest/store/guest.js'
 import { selectIsChimeMuted } from '#guest/store/preferences.js'
@@ -12,13 +12,9 @@ const VIBRATION_PATTERN_MS = [200, 100, 200]
 
 export function startGuestSync ({ store, backend, boothId, chime }) {
   const { dispatch, getState } = store
-  // The operator can undo Play and play the cue again.
-  const announcedCueIds = new Set()
   let unsubscribers = []
 
   function announcePlayingCue (cue) {
-    if (announcedCueIds.has(cue.id)) return
-    announcedCueIds.add(cue.id)
     dispatch(alertAdded({ kind: 'playing', cue }))
     navigator.vibrate?.(VIBRATION_PATTERN_MS)
     if (!selectIsChimeMuted(getState()) && !selectBooth(getState()).isQuietRoom) chime.playChime()
@@ -28,6 +24,7 @@ export function startGuestSync ({ store, backend, boothId, chime }) {
     const previousCues = selectGuestCues(getState())
     dispatch(cuesReceived(cues))
     for (const cue of getChangedCues({ previousCues, cues, fieldName: 'status' })) {
+      dispatch(cueAlertsDismissed(cue.id))
       if (cue.status === 'playing') announcePlayingCue(cue)
       if (cue.status === 'passed') dispatch(alertAdded({ kind: 'passed', cue }))
     }

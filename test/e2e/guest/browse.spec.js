@@ -3,7 +3,7 @@ import { expect } from '@playwright/test'
 import { getCueButton, getRecordTiles, openGuestPage } from '#test/e2e/support/guest-page.js'
 import { getGuestPageUrl, test } from '#test/e2e/support/pages.js'
 import { context } from '#test/support/backend.js'
-import { createOpenBooth, insertRecords } from '#test/support/booths.js'
+import { createOpenBooth, createTestBooth, insertRecords } from '#test/support/booths.js'
 import { uploadTestImage } from '#test/support/images.js'
 import { openNewSet } from '#test/support/open-set.js'
 
@@ -72,6 +72,23 @@ test('the grid follows a change of the open set', async ({ guestPage }) => {
   await openNewSet({ booth, recordIds: [booth.recordIds[1]] })
 
   await expect(getRecordTiles(guestPage)).toHaveText([/Album 2/])
+})
+
+test('a record that was added while the page was open appears when the window opens', async ({ guestPage }) => {
+  const booth = await createTestBooth()
+  await openGuestPage({ guestPage, booth })
+  await expect(guestPage.getByText('No records out yet')).toBeVisible()
+  await insertRecords({ boothId: booth.boothId, records: [{ artist: 'Sade', title: 'Promise' }] })
+
+  await booth.ownerClient.setWindowState({ windowState: 'open' })
+
+  await expect(getRecordTiles(guestPage)).toHaveText([/Promise/])
+})
+
+test('a genre that the open records lack does not filter them', async ({ guestPage }) => {
+  await openGuestPage({ guestPage, booth: await createOpenBooth({ recordCount: 2 }), path: '?genre=Rock' })
+
+  await expect(getRecordTiles(guestPage)).toHaveCount(2)
 })
 
 test('the chosen language outlasts a reload', async ({ guestPage }) => {

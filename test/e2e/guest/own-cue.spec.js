@@ -19,13 +19,23 @@ const test = baseTest.extend({
   }
 })
 
-test('a cue that is played, undone and played again chimes once', async ({ night: { ownerClient, cueId, cueSlip, fetchChimeCount } }) => {
+test('a change to the playing cue does not chime again', async ({ night: { ownerClient, cueId, cueSlip, fetchChimeCount } }) => {
+  await ownerClient.playCue({ cueId })
+  await expect(cueSlip).toContainText('On now')
+
+  await ownerClient.replyToCue({ cueId, reply: 'Enjoy' })
+
+  await expect(cueSlip).toContainText('Enjoy')
+  expect(await fetchChimeCount()).toBe(1)
+})
+
+test('a cue whose Play was undone chimes at its real start', async ({ night: { ownerClient, cueId, cueSlip, fetchChimeCount } }) => {
   for (const [functionName, expectedText] of [['playCue', 'On now'], ['undoCueAction', 'in the cue'], ['playCue', 'On now']]) {
     await ownerClient[functionName]({ cueId })
     await expect(cueSlip).toContainText(expectedText)
   }
 
-  expect(await fetchChimeCount()).toBe(1)
+  expect(await fetchChimeCount()).toBe(2)
 })
 
 test('a reload does not announce the playing cue again', async ({ guestPage, night: { ownerClient, cueId, cueSlip } }) => {

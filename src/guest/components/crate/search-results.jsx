@@ -9,19 +9,27 @@ import { Button } from '#guest/components/common/button.jsx'
 import { EmptyState } from '#guest/components/common/empty-state.jsx'
 import { Skeleton } from '#guest/components/common/skeleton.jsx'
 import { useTranslator } from '#guest/hooks/use-translator.js'
-import { selectHasAllRecords, selectHasTrackTitles, selectRecords } from '#guest/store/catalog.js'
+import { selectHasAllRecords, selectRecords, selectRecordsWithTracks } from '#guest/store/catalog.js'
 import { filterByFacets } from '#shared/guest-page/catalog-facets.js'
 import { getMatchedTrack } from '#shared/search/matched-track.js'
 import { createSearchIndex, searchRecords } from '#shared/search/search-records.js'
 
 import { VirtualRecordGrid } from './virtual-record-grid.jsx'
 
-const selectSearchIndex = createSelector([selectRecords], (records) => createSearchIndex({ records }))
+// Most records have a track with a word that starts with any two letters, or any one jamo or kana.
+const NAME_ONLY_QUERY_PATTERN = /^\s*([a-z]{0,2}|[ㄱ-ㅣぁ-ヶ])\s*$/i
+
+const selectNameIndex = createSelector([selectRecords], (records) => createSearchIndex({ records }))
+const selectTrackIndex = createSelector([selectRecordsWithTracks], (records) => records && createSearchIndex({ records }))
 
 export function SearchResults ({ filters: { query, genre, decade }, onClearFilters }) {
   const t = useTranslator()
-  const searchIndex = useSelector(selectSearchIndex)
-  const isComplete = useSelector(query ? selectHasTrackTitles : selectHasAllRecords)
+  const nameIndex = useSelector(selectNameIndex)
+  const trackIndex = useSelector(selectTrackIndex)
+  const hasAllRecords = useSelector(selectHasAllRecords)
+  const isNameOnly = NAME_ONLY_QUERY_PATTERN.test(query)
+  const searchIndex = isNameOnly ? nameIndex : trackIndex ?? nameIndex
+  const isComplete = isNameOnly ? hasAllRecords : trackIndex !== null
   const records = useMemo(
     () => filterByFacets({ records: searchRecords({ searchIndex, query }), genre, decade }),
     [searchIndex, query, genre, decade]

@@ -1,7 +1,10 @@
 // The crate page's search text, genre and decade, which are kept in the address.
 
 import { useEffect, useState } from 'react'
+import { useSelector } from 'react-redux'
 import { useLocation, useNavigate, useNavigationType } from 'react-router-dom'
+
+import { selectFacets, selectHasAllRecords } from '#guest/store/catalog.js'
 
 // Safari throws once a page has replaced its address 100 times in a few seconds.
 const ADDRESS_UPDATE_DELAY_MS = 300
@@ -18,6 +21,11 @@ function formatFilters (filters) {
   return queryString && `?${queryString}`
 }
 
+/** Drops a genre or decade that has lost its chip, as happens when the booth opens another set. */
+function getAvailableFilters ({ filters: { query, genre, decade }, facets }) {
+  return { query, genre: facets.genres.includes(genre) ? genre : null, decade: facets.decades.includes(decade) ? decade : null }
+}
+
 /**
  * Returns `{ filters, setFilters, search }`. The state changes at once and the address follows it,
  * because an input method loses its composition when the field's value lags behind a keystroke.
@@ -26,7 +34,9 @@ export function useCrateFilters () {
   const location = useLocation()
   const navigationType = useNavigationType()
   const navigate = useNavigate()
-  const [filters, setFilters] = useState(() => parseFilters(location.search))
+  const facets = useSelector(selectFacets)
+  const hasAllRecords = useSelector(selectHasAllRecords)
+  const [chosenFilters, setFilters] = useState(() => parseFilters(location.search))
   const [locationKey, setLocationKey] = useState(location.key)
 
   if (location.key !== locationKey) {
@@ -34,6 +44,7 @@ export function useCrateFilters () {
     if (navigationType !== 'REPLACE') setFilters(parseFilters(location.search))
   }
 
+  const filters = hasAllRecords ? getAvailableFilters({ filters: chosenFilters, facets }) : chosenFilters
   const search = formatFilters(filters)
 
   useEffect(() => {

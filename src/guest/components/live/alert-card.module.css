@@ -1,6 +1,7 @@
 .stack {
   position: fixed;
-  inset: calc(var(--space-sm) + env(safe-area-inset-top, 0px)) var(--space-sm) auto;
+  /* Below the header, which holds the record page's Back button. */
+  inset: calc(var(--touch-size) + var(--space-lg) + env(safe-area-inset-top, 0px)) var(--space-sm) auto;
   z-index: 3;
   display: flex;
   flex-direction: column;

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { fetchRecordDetails } from '#guest/backend/catalog-api.js'
 import { retryRequest } from '#guest/backend/retry-request.js'
 import { selectBooth } from '#guest/store/booth.js'
+import { catalogInvalidated } from '#guest/store/catalog.js'
 import { connectionChanged } from '#guest/store/connection.js'
 
 /** Returns the record with its tracks, undefined while it loads, or null when it is not open to guests. */
@@ -19,7 +20,9 @@ export function useRecordDetails (recordId) {
     retryRequest({
       signal,
       async sendRequest () {
-        setDetails(await fetchRecordDetails({ booth: { qrSlug, activeSetId }, recordId, signal }))
+        const record = await fetchRecordDetails({ booth: { qrSlug, activeSetId }, recordId, signal })
+        setDetails(record)
+        if (!record) dispatch(catalogInvalidated())
         reportConnection(true)
       },
       onFailure: () => reportConnection(false)

@@ -166,6 +166,8 @@ export default {
   },
   display: {
     scan: 'Scan to cue a record',
+    scanToBrowse: 'Scan to browse the crate',
+    closedTitle: 'Thanks for listening',
     qrLabel: 'QR code of this booth’s guest page',
     idleTitle: 'What should we play?',
     emptyQueue: 'Nothing is waiting. Yours could be next.',

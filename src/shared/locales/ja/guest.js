@@ -162,6 +162,8 @@ export default {
   },
   display: {
     scan: 'スキャンしてリクエスト',
+    scanToBrowse: 'スキャンしてレコード棚を見る',
+    closedTitle: 'ごゆっくりお過ごしください',
     qrLabel: 'ゲストページのQRコード',
     idleTitle: '次は何をかけましょう？',
     emptyQueue: '待ち曲はありません。次の一曲をどうぞ。',

@@ -162,6 +162,8 @@ export default {
   },
   display: {
     scan: '스캔하고 신청하세요',
+    scanToBrowse: '스캔하고 음반을 둘러보세요',
+    closedTitle: '함께 들어 주셔서 고마워요',
     qrLabel: '손님 페이지 QR 코드',
     idleTitle: '어떤 곡을 틀까요?',
     emptyQueue: '대기 중인 곡이 없어요. 다음 곡을 골라 주세요.',
