@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { PATHS } from '#booth/routes.js'
 import { lookUpScan } from '#booth/store/barcode-records.js'
 import { selectRecords } from '#booth/store/crate.js'
 import { createOwnerClient } from '#test/booth/support/clients.js'
-import { pressButton, pressControl } from '#test/booth/support/controls.js'
+import { fillField, pressButton, pressControl } from '#test/booth/support/controls.js'
 import { createTestAdapters, renderBooth } from '#test/booth/support/render-booth.jsx'
 
 // "Kind of Blue" in the local catalog.
@@ -121,8 +121,8 @@ test('a barcode with no match is kept on the record that is typed in for it', as
   scanBarcode(UNKNOWN_BARCODE)
 
   await pressButton('Type in')
-  fireEvent.changeText(screen.getByLabelText('Artist'), 'House Band')
-  fireEvent.changeText(screen.getByLabelText('Album title'), 'Private Pressing')
+  await fillField('Artist', 'House Band')
+  await fillField('Album title', 'Private Pressing')
   await pressButton('Add to crate')
 
   await screen.findByText('Added')
@@ -141,7 +141,7 @@ test('with the camera refused, a typed barcode adds its record', async () => {
   await openScreen({ path: PATHS.barcode, statusAfterRequest: 'denied' })
   await screen.findByRole('button', { name: 'Open settings' })
 
-  fireEvent.changeText(screen.getByLabelText('Or type the barcode'), '4 00000 01001 4')
+  await fillField('Or type the barcode', '4 00000 01001 4')
   await pressButton('Look up barcode')
 
   expect(await screen.findByText('Kind of Blue')).toBeOnTheScreen()
@@ -150,7 +150,7 @@ test('with the camera refused, a typed barcode adds its record', async () => {
 test('pressing a search result adds its album', async () => {
   const { getRecords } = await openScreen({ path: PATHS.catalogSearch })
 
-  fireEvent.changeText(screen.getByLabelText('Artist or album'), 'sade')
+  await fillField('Artist or album', 'sade')
   await pressButton('Add Diamond Life by Sade')
 
   await screen.findByText('In crate')
@@ -160,7 +160,7 @@ test('pressing a search result adds its album', async () => {
 test('Show more appends the next page of results', async () => {
   await openScreen({ path: PATHS.catalogSearch })
   await userEvent.press(screen.getByText('Vinyl on Discogs'))
-  fireEvent.changeText(screen.getByLabelText('Artist or album'), 'a')
+  await fillField('Artist or album', 'a')
 
   await pressButton('Show more')
 

@@ -61,6 +61,15 @@ describe('useSheetPresentation', () => {
     expect(renderTwoSheets([true, true]).getVisibilities()).toEqual([false, true])
   })
 
+  test('does not show a reopened sheet while it is still leaving the screen', () => {
+    const { rerender, getVisibilities } = renderTwoSheets([true, false])
+    rerender([false, false])
+
+    rerender([true, false])
+
+    expect(getVisibilities()).toEqual([false, false])
+  })
+
   test('shows a second sheet only after the first has left the screen', () => {
     const { result, rerender, getVisibilities } = renderTwoSheets([true, false])
     rerender([false, true])

@@ -43,7 +43,7 @@ test('every presentation shows its part of the record now playing and the waitin
   })
 })
 
-test.each([['ko', '6곡 대기'], ['ja', '6件待ち']])('the watch shows the waiting count in %s', (language, expected) => {
+test.each([['ko', '6곡 대기'], ['ja', '6曲待ち']])('the watch shows the waiting count in %s', (language, expected) => {
   expect(renderTexts({ language }).bannerSmall).toContain(expected)
 })
 

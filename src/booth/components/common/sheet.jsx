@@ -43,7 +43,7 @@ export function Sheet ({ isOpen, isPending = false, title, eyebrow, onClose, onH
   function handleModalHide () {
     setTimeout(() => {
       reportHidden()
-      if (!isOpen) onHidden?.()
+      onHidden?.()
     }, NATIVE_DISMISS_MS)
   }
 

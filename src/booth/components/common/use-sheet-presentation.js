@@ -6,6 +6,7 @@ import { useEffect, useId, useLayoutEffect, useSyncExternalStore } from 'react'
 const listeners = new Set()
 let openSheetIds = []
 let presentedSheetId = null
+let isDismissing = false
 
 function subscribeToPresentation (listener) {
   listeners.add(listener)
@@ -17,12 +18,13 @@ function notifyListeners () {
 }
 
 function canPresent (sheetId) {
-  return openSheetIds.at(-1) === sheetId && (presentedSheetId === null || presentedSheetId === sheetId)
+  return !isDismissing && openSheetIds.at(-1) === sheetId && (presentedSheetId === null || presentedSheetId === sheetId)
 }
 
 function releasePresentation (sheetId) {
   if (presentedSheetId !== sheetId) return
   presentedSheetId = null
+  isDismissing = false
   notifyListeners()
 }
 
@@ -43,15 +45,12 @@ export function useSheetPresentation (isOpen) {
 
   // Only a sheet that has rendered as visible takes the lock, since no other will ever call reportHidden.
   useLayoutEffect(() => {
-    if (isVisible) presentedSheetId = sheetId
+    if (!isVisible) return
+    presentedSheetId = sheetId
+    return () => { isDismissing = true }
   }, [isVisible, sheetId])
 
   useEffect(() => () => releasePresentation(sheetId), [sheetId])
 
-  function reportHidden () {
-    // A sheet that was opened again while it closed keeps the lock.
-    if (!canPresent(sheetId)) releasePresentation(sheetId)
-  }
-
-  return { isVisible, reportHidden }
+  return { isVisible, reportHidden: () => releasePresentation(sheetId) }
 }

@@ -9,6 +9,7 @@ import { Banner } from '#booth/components/common/banner.jsx'
 import { Button } from '#booth/components/common/button.jsx'
 import { OfflineImportBanner } from '#booth/components/imports/offline-import-banner.jsx'
 import { Screen } from '#booth/components/layout/screen.jsx'
+import { useLayout } from '#booth/hooks/use-layout.js'
 import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
@@ -42,6 +43,8 @@ function ReviewSummary ({ candidates, setConfirmed }) {
 export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, onRetry, onRetake }) {
   const styles = useStyles()
   const { t } = useTranslation()
+  // With large text the overview would leave no height for the list.
+  const hasOverview = !useLayout().isLargeText
   const [visibleNumbers, setVisibleNumbers] = useState([])
   const handleViewableChange = useCallback(({ viewableItems }) => setVisibleNumbers(viewableItems.map(({ item }) => item.number)), [])
   const confirmedAlbums = candidates.filter(({ status }) => status === 'confirmed').map(({ album }) => album)
@@ -62,7 +65,7 @@ export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, o
   return (
     <Screen title={t('shelf.title')} footer={<ReviewFooter albums={confirmedAlbums} />}>
       <OfflineImportBanner />
-      <PhotoOverview photo={photo} candidates={candidates} visibleNumbers={visibleNumbers} />
+      {hasOverview && <PhotoOverview photo={photo} candidates={candidates} visibleNumbers={visibleNumbers} />}
       <ReviewSummary candidates={candidates} setConfirmed={setConfirmed} />
       <FlatList
         data={candidates}
