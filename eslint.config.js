@@ -1,3 +1,4 @@
+import { createNodeResolver, importX } from 'eslint-plugin-import-x'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import neostandard from 'neostandard'
@@ -18,6 +19,12 @@ function createImportBoundary ({ files, ignores = [], deniedPrograms, patterns =
 
 export default [
   ...neostandard({ ignores: ['build/', 'ios/', 'android/', '.expo/', 'test-results/'] }),
+  {
+    // Metro bundles an import of a missing export without complaint, and the app then crashes when it is used.
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/resolver-next': [createNodeResolver()], 'import-x/extensions': ['.js', '.jsx'], 'import-x/ignore': ['node_modules'] },
+    rules: { 'import-x/named': 'error' }
+  },
   { files: ['src/{booth,guest}/**', 'dev/{booth,guest}/**'].map((directory) => `${directory}/*.{js,jsx}`), ...reactHooks.configs.flat.recommended },
   { files: ['{src/guest,dev/guest,dev/booth,test/e2e,test/screenshots}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
   { files: ['test/booth/**/*.{js,jsx,cjs}'], languageOptions: { globals: globals.jest } },

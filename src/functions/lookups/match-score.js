@@ -18,7 +18,7 @@ export function getArtistScore (first, second) {
   return getBestSimilarity({ firstNames, secondNames, getSimilarity: getArtistSimilarity })
 }
 
-export function getTitleScore (first, second) {
+function getTitleScore (first, second) {
   const [firstNames, secondNames] = [first, second].map(({ title, titleAliases = [] }) => [title, ...titleAliases])
   return getBestSimilarity({ firstNames, secondNames, getSimilarity: getTitleSimilarity })
 }

@@ -14,7 +14,7 @@ export const MAX_CAP_PER_GUEST = 20
 
 const MAX_TIP_URL_LENGTH = 500
 
-export const boothNameSchema = createTextSchema(TEXT_LIMITS.boothName)
+const boothNameSchema = createTextSchema(TEXT_LIMITS.boothName)
 
 export const timeZoneSchema = z.string().max(64).refine((name) => IANAZone.isValidZone(name), 'not an IANA time zone')
 
