@@ -1,13 +1,18 @@
-import { act, renderHook } from '@testing-library/react-native'
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import Toast from 'react-native-toast-message'
 
+import { AppText } from '#booth/components/common/app-text.jsx'
 import { showToast } from '#booth/components/common/toast.jsx'
 import { useSheetPresentation } from '#booth/components/common/use-sheet-presentation.js'
+import { Screen, ScreenScroll } from '#booth/components/layout/screen.jsx'
 import { useAnnouncement } from '#booth/hooks/use-announcement.js'
 import { useLiveQuery } from '#booth/hooks/use-live-data.js'
 import { usePagedQuery } from '#booth/hooks/use-paged-query.js'
 import { ScreenContext, useHardwareBack } from '#booth/hooks/use-screen.js'
+import { ColorsContext } from '#booth/theme/theme.js'
+import { getThemeColors } from '#shared/theme/theme-colors.js'
 
 jest.mock('#booth/hooks/use-live-data.js', () => ({ useLiveQuery: jest.fn() }))
 
@@ -97,4 +102,17 @@ test('showToast moves the toast to the top while the keyboard is open', () => {
   showToast({ text: 'Saved' })
 
   expect(showSpy).toHaveBeenCalledWith(expect.objectContaining({ position: 'top' }))
+})
+
+test('ScreenScroll keeps a focused field above the footer as well as the keyboard', () => {
+  const footerHeight = 120
+  render(
+    <ColorsContext value={getThemeColors({ colorScheme: 'dark' })}>
+      <Screen title='Form' footer={<AppText>Save</AppText>}><ScreenScroll /></Screen>
+    </ColorsContext>
+  )
+
+  fireEvent(screen.getByText('Save'), 'layout', { nativeEvent: { layout: { height: footerHeight } } })
+
+  expect(screen.UNSAFE_getByType(KeyboardAwareScrollView).props.bottomOffset).toBeGreaterThan(footerHeight)
 })

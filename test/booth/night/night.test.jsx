@@ -7,7 +7,7 @@ import { selectBooth } from '#booth/store/account.js'
 import { foregroundChanged } from '#booth/store/connection.js'
 import { addRecord, updateRecord } from '#booth/store/crate-edits.js'
 import { selectRecordById } from '#booth/store/crate.js'
-import { createOperatorCue } from '#booth/store/cue-actions.js'
+import { createOperatorCue, moveCue } from '#booth/store/cue-actions.js'
 import { selectUnsentEditCount } from '#booth/store/edit-queue.js'
 import { selectWaitingCues } from '#booth/store/queue.js'
 import { createGuestClient, createOwnerClient } from '#test/booth/support/clients.js'
@@ -109,6 +109,14 @@ describe('the Cue', () => {
     await pressButton('Move down')
 
     await waitFor(() => expect(screen.getAllByTestId('cue-row')[0]).toHaveTextContent(/Stronger/))
+  })
+
+  test('a cue dropped past the end of a shortened queue becomes the last', async () => {
+    const { store } = await renderNight(['Promise', 'Stronger'])
+
+    await store.dispatch(moveCue({ cue: selectWaitingCues(store.getState())[0], targetIndex: 2 }))
+
+    expect(selectWaitingCues(store.getState()).map((cue) => cue.title)).toEqual(['Stronger', 'Promise'])
   })
 
   test('the menu of a cue that another device passed offers no move', async () => {

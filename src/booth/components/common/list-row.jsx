@@ -1,10 +1,11 @@
 import { View } from 'react-native'
 
 import { createStylesHook } from '#booth/theme/theme.js'
-import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
+import { SPACE } from '#shared/theme/tokens.js'
 
 import { AppText } from './app-text.jsx'
 import { Icon } from './icon.jsx'
+import { SECTION_ROW_STYLE } from './row-styles.js'
 import { Touchable } from './touchable.jsx'
 
 /** A row of a FramedSection or a menu. A row with onPress ends in a chevron unless trailing is given; null hides it. */
@@ -45,14 +46,7 @@ export function CheckMark ({ isChecked }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm
-  },
+  row: { ...SECTION_ROW_STYLE, paddingVertical: SPACE.sm },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.md },
   shrinking: { flexShrink: 1, minWidth: 0 },

@@ -5,6 +5,7 @@ import { createStylesHook } from '#booth/theme/theme.js'
 import { SPACE } from '#shared/theme/tokens.js'
 
 import { AppText } from './app-text.jsx'
+import { getDividedRowStyle } from './row-styles.js'
 import { Touchable } from './touchable.jsx'
 
 /** The counterpart of RecordRow for a list whose items have no cover. */
@@ -25,15 +26,7 @@ export function TextRow ({ title, detail, detailColor = 'textMuted', leading, tr
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.divider
-  },
+  row: { ...getDividedRowStyle(colors), flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   texts: { flex: 1 },
   trailing: { alignItems: 'flex-end', gap: SPACE.xs }
 }))

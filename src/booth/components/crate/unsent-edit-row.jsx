@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
+import { getDividedRowStyle } from '#booth/components/common/row-styles.js'
 import { UpgradeButton } from '#booth/components/plan/upgrade-controls.jsx'
 import { UNREADABLE_EDIT_TYPE } from '#booth/storage/stored-edits.js'
 import { removeEdit, retryEdit } from '#booth/store/edit-queue-thunks.js'
@@ -70,14 +71,7 @@ export function UnsentEditRow ({ edit }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.divider
-  },
+  row: { ...getDividedRowStyle(colors), flexDirection: 'row', gap: SPACE.md },
   texts: { flex: 1, gap: 2, paddingTop: 2 },
   refusal: { gap: SPACE.sm, paddingTop: SPACE.xs }
 }))

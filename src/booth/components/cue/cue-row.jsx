@@ -10,6 +10,7 @@ import { AppText } from '#booth/components/common/app-text.jsx'
 import { Button, ButtonRow } from '#booth/components/common/button.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
 import { IconButton } from '#booth/components/common/icon-button.jsx'
+import { getDividedRowStyle } from '#booth/components/common/row-styles.js'
 import { Touchable } from '#booth/components/common/touchable.jsx'
 import { TicketStatus } from '#booth/components/printer/ticket-status.jsx'
 import { useCueWithRecord } from '#booth/hooks/use-cue-with-record.js'
@@ -96,14 +97,7 @@ export const CueRow = memo(function CueRow ({ cue: waitingCue, isExpanded, onExp
 })
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.background
-  },
+  row: { ...getDividedRowStyle(colors), gap: SPACE.sm, backgroundColor: colors.background },
   firstLine: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingRight: SPACE.sm },
   texts: { flex: 1 },

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { AppText } from '#booth/components/common/app-text.jsx'
+import { SECTION_ROW_STYLE } from '#booth/components/common/row-styles.js'
 import { Touchable } from '#booth/components/common/touchable.jsx'
-import { MIN_TOUCH_SIZE, SPACE } from '#shared/theme/tokens.js'
+import { SPACE } from '#shared/theme/tokens.js'
 
 export function TrackRow ({ position, title, durationText, style, ...touchableProps }) {
   return (
@@ -15,14 +16,7 @@ export function TrackRow ({ position, title, durationText, style, ...touchablePr
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs
-  },
+  row: { ...SECTION_ROW_STYLE, paddingVertical: SPACE.xs },
   position: { minWidth: SPACE.xl, maxWidth: '25%' },
   title: { flex: 1 }
 })

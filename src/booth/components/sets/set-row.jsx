@@ -6,6 +6,7 @@ import { generatePath, useNavigate } from 'react-router-native'
 import { AppText } from '#booth/components/common/app-text.jsx'
 import { Cover } from '#booth/components/common/cover.jsx'
 import { Icon } from '#booth/components/common/icon.jsx'
+import { getDividedRowStyle } from '#booth/components/common/row-styles.js'
 import { Touchable } from '#booth/components/common/touchable.jsx'
 import { PATHS } from '#booth/routes.js'
 import { selectReadOnlySetIds, selectRecords, selectSetRecords } from '#booth/store/crate.js'
@@ -49,14 +50,7 @@ export function SetRow ({ set }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colors.divider
-  },
+  row: { ...getDividedRowStyle(colors), flexDirection: 'row', gap: SPACE.md },
   covers: { flexDirection: 'row', flexWrap: 'wrap', width: GRID_SIZE, height: GRID_SIZE, backgroundColor: colors.divider },
   texts: { flex: 1, paddingBottom: BUTTON_CLEARANCE },
   action: { position: 'absolute', left: SPACE.lg + GRID_SIZE + SPACE.md, bottom: SPACE.sm, paddingVertical: SPACE.xs }
