@@ -14,6 +14,12 @@ test.each([1, 3, 5, 6, 60])('the story cards of %i records hold each once, in or
   expect(getStoryCards(setList).flatMap((card) => card.cues)).toEqual(setList)
 })
 
+test.each([[7, [7]], [8, [4, 4]], [16, [4, 6, 6]]])('%i records leave no story card nearly empty', (recordCount, expectedRowCounts) => {
+  const setList = Array.from({ length: recordCount }, (_, id) => ({ id }))
+
+  expect(getStoryCards(setList).map((card) => card.cues.length)).toEqual(expectedRowCounts)
+})
+
 test('formatSetList gives each record a line with its local time', () => {
   const setList = [{ playedAt: Date.parse('2027-01-09T15:05:00Z'), artist: '山下達郎', title: 'For You', trackTitle: 'Sparkle' }]
 

@@ -14,6 +14,9 @@ const WIDTH_UNITS = 360
 const HEIGHT_UNITS = 640
 const CONTENT_WIDTH_UNITS = 304
 const COVER_GAP_UNITS = 4
+const FIRST_LIST_HEIGHT_UNITS = 287
+const CONTINUATION_LIST_HEIGHT_UNITS = 429
+const MAX_ROW_HEIGHT_UNITS = 64
 const MAX_COVER_COUNT = 3
 
 function CardText ({ size, style, ...textProps }) {
@@ -56,6 +59,8 @@ export function StoryCard ({ card, caption, boothName, width, ref }) {
   const colors = useColors()
   const unit = width / WIDTH_UNITS
   const isFirst = card.startIndex === 0
+  const listHeightUnits = isFirst ? FIRST_LIST_HEIGHT_UNITS : CONTINUATION_LIST_HEIGHT_UNITS
+  const rowHeightUnits = Math.min(MAX_ROW_HEIGHT_UNITS, listHeightUnits / card.cues.length)
   const margin = (WIDTH_UNITS - CONTENT_WIDTH_UNITS) / 2 * unit
 
   return (
@@ -78,7 +83,7 @@ export function StoryCard ({ card, caption, boothName, width, ref }) {
       {isFirst && <CardCovers cues={card.cues} unit={unit} />}
       <View style={styles.fill}>
         {card.cues.map((cue, index) => (
-          <CardRow key={cue.id} cue={cue} number={card.startIndex + index + 1} heightUnits={isFirst ? 56 : 39} unit={unit} />
+          <CardRow key={cue.id} cue={cue} number={card.startIndex + index + 1} heightUnits={rowHeightUnits} unit={unit} />
         ))}
       </View>
       <View style={[styles.line, { gap: 12 * unit }]}>
