@@ -28,10 +28,11 @@ function isFieldChanged ({ record, album, field }) {
   return field in album && serializeField(record[field]) !== serializeField(album[field])
 }
 
-/** The owner's own name and cover photo, and a value that the match would only erase, stay unless they opt in. */
+/** The owner's own names and cover photo, and a value that the match would only erase, stay unless they opt in. */
 function isChangeSuggested ({ record, album, name }) {
   const isCoverPhoto = name === 'cover' && Boolean(record.coverUrl?.startsWith('/'))
-  return name !== 'name' && !isCoverPhoto && !isEmptyField(album[FIELDS_BY_CHANGE[name][0]])
+  const dropsAlias = name === 'aliases' && record.aliases.some((alias) => !album.aliases.includes(alias))
+  return name !== 'name' && !isCoverPhoto && !dropsAlias && !isEmptyField(album[FIELDS_BY_CHANGE[name][0]])
 }
 
 /** Returns `[{ name, isSuggested }]` for each part of record that differs in album. */

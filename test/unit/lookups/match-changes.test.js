@@ -19,6 +19,7 @@ test('tracks that differ only in the order of their keys are no change', () => {
 test.each([
   ['name', { title: 'Promis' }, {}],
   ['cover', { coverUrl: '/images/booth/photo' }, { coverUrl: 'https://art.test/1.jpg' }],
+  ['aliases', { aliases: ['샤데이'] }, { aliases: ['シャーデー'] }],
   ['bpm', { bpm: 96 }, { bpm: null }]
 ])('the owner must opt in to losing their own %s', (name, recordFields, albumFields) => {
   expect(getChanges(recordFields, albumFields)).toEqual([{ name, isSuggested: false }])
