@@ -7,6 +7,8 @@ import { startService, superviseChildren } from './processes/child-processes.js'
 import { startEmulators } from './processes/emulators.js'
 import { assertPortsFree, waitForPort } from './processes/tcp-ports.js'
 
+const WATCHED_DIRECTORIES = ['src/functions', 'src/guest', 'src/shared']
+
 const ports = getPorts(devBasePort)
 
 function startMetro () {
@@ -36,7 +38,7 @@ await superviseChildren(async () => {
   startService({
     name: 'Dev server',
     command: process.execPath,
-    args: ['--watch', '--watch-preserve-output', 'dev/server.js', String(devBasePort), '--demo']
+    args: [...WATCHED_DIRECTORIES.map((directory) => `--watch-path=${directory}`), '--watch-preserve-output', 'dev/server.js', String(devBasePort), '--demo']
   })
   startAuthMailLog()
 })
