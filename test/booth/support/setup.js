@@ -9,4 +9,5 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 configure({ asyncUtilTimeout: 20_000 })
 
 // The app runs on real listeners and timers, whose updates arrive outside act(). Tests wait for them with findBy.
-beforeEach(() => { globalThis.IS_REACT_ACT_ENVIRONMENT = false })
+const logError = console.error
+console.error = (message, ...values) => String(message).includes('not wrapped in act(') || logError(message, ...values)
