@@ -23,6 +23,7 @@ import { seedDemo } from './seed/seed-demo.js'
 const SCHEDULER_INTERVAL_MS = 15_000
 
 const ports = getPorts(Number(process.argv[2]))
+const isDemo = process.argv.includes('--demo')
 const catalog = await startCatalogServer({ host, port: ports.catalog })
 const providerSettings = process.env.CUESLIP_PROVIDERS === 'live' ? getProviderSettings(process.env) : catalog.providerSettings
 const guestPage = await buildDevGuestPage({ ports })
@@ -30,12 +31,13 @@ const clock = createAdjustableClock()
 const backend = createLocalBackend({ projectId: DEV_PROJECT_ID, providerSettings, guestPage, getNowMs: clock.getNowMs })
 const { context, functions } = backend
 
+// The seed moves the clock, so the triggers and the scheduler start after it.
+if (isDemo) await seedDemo({ backend, clock, ports })
+
 subscribeToTriggers(backend)
 createFunctionHost({ ...functions, ...createDevFunctions({ context }) }).listen(ports.functions, host)
 express().use((request, response) => functions.serveGuestPage(request, response)).listen(ports.guest, host)
 
-if (process.argv.includes('--demo')) {
-  // The scheduler starts afterwards, or it would end the seed's past nights as idle.
-  await seedDemo({ backend, clock, ports })
+if (isDemo) {
   for (const jobName of Object.keys(SCHEDULED_JOBS)) setInterval(() => functions[jobName].run().catch(console.error), SCHEDULER_INTERVAL_MS)
 }

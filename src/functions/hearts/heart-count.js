@@ -5,8 +5,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises'
 
 import { commitIfUnchanged } from '#functions/common/conditional-write.js'
 import { fetchDocumentCount } from '#functions/common/document-count.js'
-import { fetchDocument } from '#functions/common/documents.js'
-import { getBoothRefs, runBoothTransaction } from '#functions/sessions/booth-transaction.js'
+import { getBoothRefs } from '#functions/sessions/booth-transaction.js'
 
 // The delay grows with the session's guest count, which holds listener reads per second about constant.
 const DELAY_PER_GUEST_MS = 500
@@ -27,16 +26,20 @@ export async function scheduleHeartCountUpdate ({ context, boothId, cueId }) {
   return await commitIfUnchanged({ batch: context.firestore.batch(), snapshot: throttleSnapshot, fields }) ? delayMs : null
 }
 
-/** Stores the number of heart documents of the cue now playing, so a repeated call changes nothing. */
-export function publishHeartCount ({ context, boothId }) {
-  return runBoothTransaction({ context, boothId }, async ({ transaction, refs }) => {
-    const playback = await fetchDocument(transaction, refs.playback)
-    if (!playback?.nowPlaying) return
+/**
+ * Stores the number of heart documents of the cue now playing, so a repeated call changes nothing. It holds no lock,
+ * which would make Play and new hearts wait for the count.
+ */
+export async function publishHeartCount ({ context, boothId }) {
+  const refs = getBoothRefs({ context, boothId })
+  const snapshot = await refs.playback.get()
+  const cueId = snapshot.get('nowPlaying.cueId')
+  if (!cueId) return
 
-    // Counted outside the transaction, where the query would block new hearts.
-    const heartCount = await fetchDocumentCount(refs.getHearts(playback.nowPlaying.cueId))
-    if (heartCount !== playback.heartCount) transaction.update(refs.playback, { heartCount })
-  })
+  const heartCount = await fetchDocumentCount(refs.getHearts(cueId))
+  if (heartCount === snapshot.get('heartCount')) return
+  const isCommitted = await commitIfUnchanged({ batch: context.firestore.batch(), snapshot, fields: { heartCount } })
+  if (!isCommitted) await publishHeartCount({ context, boothId })
 }
 
 /** Trigger for each new heart. */
