@@ -46,6 +46,6 @@ export function BpmReadout ({ roomBpm, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   chip: { alignSelf: 'flex-start', marginTop: SPACE.md, marginHorizontal: SPACE.lg },
-  readout: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minHeight: 28 },
+  readout: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minHeight: 28, marginHorizontal: -SPACE.sm, paddingHorizontal: SPACE.sm },
   centered: { alignItems: 'center' }
 })
