@@ -1,4 +1,4 @@
-/** The spec's Push interface. emitMessage delivers `{ title, body, path }` to a registered app. */
+/** The Push interface. emitMessage delivers `{ title, body, path }` to a registered app. */
 export function createFakePush () {
   const listeners = new Set()
   let isRegistered = false

@@ -27,7 +27,7 @@ export function getBoothRefs ({ context, boothId }) {
   }
 }
 
-/** Runs updateBooth in a transaction. Its argument, `{ transaction, refs, nowMs }`, is what helpers call `scope`. */
+/** Runs updateBooth in a transaction. Its argument, `{ transaction, refs, nowMs }`, is the `scope` of other functions. */
 export function runBoothTransaction ({ context, boothId }, updateBooth) {
   const refs = getBoothRefs({ context, boothId })
   return context.firestore.runTransaction((transaction) => updateBooth({ transaction, refs, nowMs: context.getNowMs() }), TRANSACTION_OPTIONS)
