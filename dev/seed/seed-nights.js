@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { createLocalGuestClient } from '#dev/functions/local-clients.js'
+import { getBoothPath } from '#shared/documents/paths.js'
 
 const MINUTE_MS = 60_000
 const DAY_MS = 24 * 60 * MINUTE_MS
@@ -65,7 +66,7 @@ async function seedActiveNight ({ night, clock }) {
 /** Plays several past nights, then leaves one in progress. clock is the backend's adjustable clock. */
 export async function seedNights ({ backend, clock, booth, records }) {
   const guests = GUESTS.map((guest) => ({ ...guest, client: createLocalGuestClient({ backend }) }))
-  const night = { ...booth, records, guests, boothRef: backend.context.firestore.doc(`booths/${booth.boothId}`) }
+  const night = { ...booth, records, guests, boothRef: backend.context.firestore.doc(getBoothPath(booth.boothId)) }
   await night.boothRef.update({ capPerGuest: 3 })
 
   for (const nightIndex of PAST_NIGHT_AGES_IN_DAYS.keys()) await seedPastNight({ night, clock, nightIndex })

@@ -2,6 +2,7 @@
 // cue different records at once never wait for each other.
 
 import { fetchDocument, fetchDocuments } from '#functions/common/documents.js'
+import { isLiveDocument } from '#functions/crate/record-document.js'
 import { getRequestingGuest, getSessionCueCount } from '#functions/guests/guest-document.js'
 import { runSessionTransaction, SESSION_REQUIRED } from '#functions/sessions/start-session.js'
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
@@ -22,7 +23,7 @@ function assertWindowOpen ({ booth, nowMs }) {
 async function assertRecordOpen ({ scope, booth, record }) {
   const { activeSetId } = booth
   const activeSet = activeSetId && await fetchDocument(scope.transaction, scope.refs.sets.doc(activeSetId))
-  const isWholeCrateOpen = !activeSet || activeSet.isDeleted
+  const isWholeCrateOpen = !isLiveDocument(activeSet)
   if (record.isAvailable && (isWholeCrateOpen || activeSet.recordIds.includes(record.id))) return
   throw createCodedError({
     code: ERROR_CODES.RECORD_NOT_OPEN,

@@ -1,9 +1,10 @@
 // The refusals that more than one cue callable shares.
 
+import { isLiveDocument } from '#functions/crate/record-document.js'
 import { createCodedError, ERROR_CODES } from '#shared/error-codes.js'
 
 export function assertRecordExists ({ record, recordId }) {
-  if (record && !record.isDeleted) return
+  if (isLiveDocument(record)) return
   throw createCodedError({ code: ERROR_CODES.RECORD_NOT_FOUND, message: `recordId=${recordId} does not exist` })
 }
 

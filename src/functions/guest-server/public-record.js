@@ -1,8 +1,10 @@
 // The only forms in which a record reaches a guest. Both list their fields, so that shelfLocation and any field added
 // later stay private.
 
+import { isLiveDocument } from '#functions/crate/record-document.js'
+
 export function isAvailableRecord (record) {
-  return Boolean(record) && !record.isDeleted && record.isAvailable
+  return isLiveDocument(record) && record.isAvailable
 }
 
 export function getCatalogRecord ({ id, artist, title, year, genre, coverUrl, aliases, addedAt, updatedAt, tracks }) {

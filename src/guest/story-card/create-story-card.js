@@ -1,6 +1,7 @@
 // Renders the "just cued" card. Its content stays clear of the top and bottom, which story apps cover with controls.
 
 import { formatCueSubtitle, getCueTitle } from '#shared/queue/cue-text.js'
+import { waitForMs } from '#shared/retry/delay.js'
 
 import { drawRecord } from './draw-record.js'
 import { wrapText } from './wrap-text.js'
@@ -27,7 +28,7 @@ const TEXT_STYLES = {
 
 /** Resolves to promise's value, or to null if it rejects or takes longer than LOAD_TIMEOUT_MS. */
 function loadOptional (promise) {
-  return Promise.race([promise.catch(() => null), new Promise((resolve) => setTimeout(resolve, LOAD_TIMEOUT_MS, null))])
+  return Promise.race([promise.catch(() => null), waitForMs(LOAD_TIMEOUT_MS).then(() => null)])
 }
 
 // A host that sends no CORS header fails here. Without crossOrigin, its image would taint the canvas instead.

@@ -1,4 +1,5 @@
 import { parseCatalogRow } from '#shared/guest-page/catalog-rows.js'
+import { waitForMs } from '#shared/retry/delay.js'
 import { createSearchIndex } from '#shared/search/search-records.js'
 
 const INDEX_BATCH_SIZE = 20
@@ -8,7 +9,7 @@ const MAX_TASK_DURATION_MS = 12
 export async function createIndexedRecords ({ rows, trackTitles, signal }) {
   const records = []
   while (records.length < rows.length) {
-    await new Promise((resolve) => setTimeout(resolve))
+    await waitForMs(0)
     signal.throwIfAborted()
     const deadlineMs = performance.now() + MAX_TASK_DURATION_MS
     while (records.length < rows.length && performance.now() < deadlineMs) {

@@ -5,6 +5,7 @@ import { matchPath } from 'react-router-dom'
 import { createChime } from '#guest/audio/chime.js'
 import { loadModule } from '#guest/backend/load-module.js'
 import { PATHS } from '#guest/routes.js'
+import { waitForMs } from '#shared/retry/delay.js'
 
 import { startCatalogSync } from './catalog-sync.js'
 
@@ -20,7 +21,7 @@ export async function startSync ({ store, loadBackend }) {
   if (!isCurrentPath(PATHS.display)) {
     const recordsPromise = startCatalogSync({ store })
     // The crate page is useful without live data, so its records get the whole connection first.
-    if (isCurrentPath(PATHS.crate)) await Promise.race([recordsPromise, new Promise((resolve) => setTimeout(resolve, MAX_CATALOG_WAIT_MS))])
+    if (isCurrentPath(PATHS.crate)) await Promise.race([recordsPromise, waitForMs(MAX_CATALOG_WAIT_MS)])
   }
 
   const [{ startLiveSync }, backend] = await Promise.all([loadModule(() => import('./live-sync.js')), loadBackend()])

@@ -14,6 +14,7 @@ import { useLayout } from '#booth/hooks/use-layout.js'
 import { useServices } from '#booth/hooks/use-services.js'
 import { selectBooth } from '#booth/store/account.js'
 import { getAbsoluteCoverUrl } from '#shared/guest-url.js'
+import { waitForMs } from '#shared/retry/delay.js'
 import { formatSessionDate, formatSetList, getStoryCards } from '#shared/set-list/set-list.js'
 import { formatDetails } from '#shared/text/format.js'
 import { SPACE } from '#shared/theme/tokens.js'
@@ -28,8 +29,6 @@ const MAX_PREVIEW_WIDTH = 280
 const COVER_TIMEOUT_MS = 3000
 // Covers the screen's transition, and the frame in which cached covers are drawn.
 const DRAW_DELAY_MS = 500
-
-const waitForMs = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs))
 
 /** A cover that has not loaded by the timeout leaves its generated sleeve on the card. */
 async function waitForCovers ({ cues, guestBaseUrl }) {

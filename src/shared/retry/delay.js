@@ -1,0 +1,3 @@
+export function waitForMs (durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs))
+}
