@@ -4,23 +4,35 @@ import { nanoid } from '@reduxjs/toolkit'
 
 import { getBoothPath } from '#shared/documents/paths.js'
 import { ERROR_CODES, getErrorCode } from '#shared/error-codes.js'
+import { waitForMs } from '#shared/retry/delay.js'
 
 import { alertAdded } from './alerts.js'
 import { selectBooth } from './booth.js'
 import { catalogInvalidated } from './catalog.js'
 import { cueDraftChanged, messageAccepted, messageDraftChanged, selectCueDraft, selectMessageDraft } from './drafts.js'
-import { cueAccepted, selectProfile } from './guest.js'
+import { cueAccepted, selectGuestCues, selectMessages, selectProfile } from './guest.js'
 import { selectLanguage } from './locale.js'
 import { preferencesChanged, selectNickname } from './preferences.js'
 import { selectPublicHeartCount } from './queue.js'
 import { receiptsChanged, selectReceipts } from './receipts.js'
 
 const STALE_CATALOG_CODES = [ERROR_CODES.RECORD_NOT_OPEN, ERROR_CODES.RECORD_NOT_FOUND]
+const DELIVERY_TIMEOUT_MS = 4000
 
 function callBoothFunction (functionName, input) {
   return async (dispatch, getState, { loadBackend }) => {
     const backend = await loadBackend()
     await backend.callFunction(functionName, { boothId: selectBooth(getState()).id, ...input })
+  }
+}
+
+/** If a listener misses an accepted cue or message, the page would otherwise wait for it until a reload. */
+function restartListenersUnlessDelivered ({ documentId, selectDocuments }) {
+  return async (dispatch, getState, { loadBackend }) => {
+    await waitForMs(DELIVERY_TIMEOUT_MS)
+    if (selectDocuments(getState())?.some(({ id }) => id === documentId)) return
+    const backend = await loadBackend()
+    await backend.restartListeners()
   }
 }
 
@@ -44,6 +56,7 @@ export function submitCueDraft ({ recordId, trackPosition }) {
       throw error
     }
     dispatch(cueAccepted({ recordId, cueId }))
+    dispatch(restartListenersUnlessDelivered({ documentId: cueId, selectDocuments: selectGuestCues }))
   }
 }
 
@@ -58,6 +71,7 @@ export function submitMessageDraft () {
     dispatch(messageDraftChanged(message))
     await dispatch(callBoothFunction('sendGuestMessage', { ...message, ...selectSender(getState()) }))
     dispatch(messageAccepted(message))
+    dispatch(restartListenersUnlessDelivered({ documentId: message.messageId, selectDocuments: selectMessages }))
   }
 }
 

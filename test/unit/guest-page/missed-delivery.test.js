@@ -1,0 +1,35 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+
+import { createStore } from '#guest/store/create-store.js'
+import { submitCueDraft, submitMessageDraft } from '#guest/store/guest-actions.js'
+import { cuesReceived } from '#guest/store/guest.js'
+
+const PAGE_DATA = { booth: { id: 'booth' }, catalog: { rows: [], recordCount: 0, facets: { genres: [], decades: [] } }, language: 'en', texts: {} }
+const submitCue = submitCueDraft({ recordId: 'record', trackPosition: null })
+
+function createGuestStore () {
+  const backend = { callFunction: vi.fn(), restartListeners: vi.fn() }
+  return { backend, store: createStore({ pageData: PAGE_DATA, services: { loadBackend: async () => backend } }) }
+}
+
+beforeEach(() => { vi.useFakeTimers() })
+afterEach(() => { vi.useRealTimers() })
+
+test.each([['cue', submitCue], ['message', submitMessageDraft()]])('an accepted %s that no listener delivers restarts the listeners', async (kind, action) => {
+  const { backend, store } = createGuestStore()
+
+  await store.dispatch(action)
+  await vi.runAllTimersAsync()
+
+  expect(backend.restartListeners).toHaveBeenCalledOnce()
+})
+
+test('a delivered cue does not restart the listeners', async () => {
+  const { backend, store } = createGuestStore()
+  await store.dispatch(submitCue)
+
+  store.dispatch(cuesReceived([{ id: backend.callFunction.mock.lastCall[1].cueId }]))
+  await vi.runAllTimersAsync()
+
+  expect(backend.restartListeners).not.toHaveBeenCalled()
+})
