@@ -14,6 +14,7 @@ import { processDueDocuments } from './due-documents.js'
 import { SESSION_IDLE_TIMEOUT_MS } from './start-session.js'
 import { getWindowFields } from './window-fields.js'
 
+/** Call it first in a transaction, which then holds no other lock while it waits for this wide one. */
 function fetchSessionCues ({ scope, sessionId }) {
   return fetchQueryDocuments(scope.refs.cues.where('sessionId', '==', sessionId), scope.transaction)
 }
@@ -43,15 +44,24 @@ async function writeSessionEnd ({ scope, booth, sessionCues, windowState }) {
   return summary
 }
 
+// A guest's cue locks the booth and then the cues, while writeSessionEnd commits to the booth with the cues locked, so
+// the two would deadlock. Once this commit has closed the window, no guest's cue gets as far as its write.
+async function closeSessionWindow ({ scope, sessionId }) {
+  const { transaction, refs, nowMs } = scope
+  const { activeSessionId, schedule } = await fetchDocument(transaction, refs.booth)
+  if (activeSessionId === sessionId) transaction.update(refs.booth, getWindowFields({ schedule, windowState: 'closed', nowMs }))
+}
+
 /** Returns the session's summary. A retry returns it again, and leaves a newer session running. */
-export function endSession ({ context, caller, input }) {
-  const { sessionId } = input
-  return runBoothTransaction({ context, boothId: caller.boothId }, async (scope) => {
+export async function endSession ({ context, caller: { boothId }, input: { sessionId } }) {
+  await runBoothTransaction({ context, boothId }, (scope) => closeSessionWindow({ scope, sessionId }))
+  return runBoothTransaction({ context, boothId }, async (scope) => {
+    const sessionCues = await fetchSessionCues({ scope, sessionId })
     const [booth, session] = await fetchDocuments(scope.transaction, [scope.refs.booth, scope.refs.sessions.doc(sessionId)])
     if (!session) throw createCodedError({ code: ERROR_CODES.SESSION_ENDED, message: `sessionId=${sessionId} does not exist` })
     if (booth.activeSessionId !== sessionId) return session.summary
 
-    return writeSessionEnd({ scope, booth, sessionCues: await fetchSessionCues({ scope, sessionId }), windowState: 'closed' })
+    return writeSessionEnd({ scope, booth, sessionCues, windowState: 'closed' })
   })
 }
 
@@ -64,10 +74,10 @@ function getIdleWindowState ({ booth, nowMs }) {
 // A cue never writes the session document, so `idleCheckAt` is only the earliest time at which it can be idle.
 async function endSessionIfIdle ({ scope, sessionRef }) {
   const { transaction, refs, nowMs } = scope
+  const sessionCues = await fetchSessionCues({ scope, sessionId: sessionRef.id })
   const [booth, session] = await fetchDocuments(transaction, [refs.booth, sessionRef])
   if (!session || booth?.activeSessionId !== session.id) return
 
-  const sessionCues = await fetchSessionCues({ scope, sessionId: session.id })
   const lastActivityMs = Math.max(session.startedAt, ...sessionCues.map((cue) => cue.playedAt ?? cue.createdAt))
   const idleDeadlineMs = lastActivityMs + SESSION_IDLE_TIMEOUT_MS
   if (nowMs < idleDeadlineMs) transaction.update(sessionRef, { idleCheckAt: new Date(idleDeadlineMs) })

@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest'
 import { endIdleSessions } from '#functions/sessions/end-session.js'
 import { SESSION_IDLE_TIMEOUT_MS } from '#functions/sessions/start-session.js'
 import { fetchBoothState } from '#test/functions/cues/support/booth-state.js'
+import { getResultCode } from '#test/functions/cues/support/result-code.js'
 import { clock, context, createGuestClient, fetchBoothDocument } from '#test/support/backend.js'
 import { createBoothWithCues, cueRecord, fetchQueueEntries } from '#test/support/cues.js'
 
@@ -61,6 +62,22 @@ describe('endSession', () => {
     await booth.endSession()
 
     expect(await fetchBoothDocument(booth.boothId)).toMatchObject({ windowState: 'open', activeSessionId })
+  })
+
+  test('refuses a cue that arrives while it holds its locks', async () => {
+    const { boothId, recordIds, endSession } = await createPlayingSession()
+    const runTransaction = context.firestore.runTransaction.bind(context.firestore)
+    let resultCode
+    const transactionSpy = vi.spyOn(context.firestore, 'runTransaction').mockImplementation((updateDocuments) => runTransaction(async (transaction) => {
+      const summary = await updateDocuments(transaction)
+      if (summary) resultCode = await getResultCode(cueRecord({ boothId, recordId: recordIds[2] }))
+      return summary
+    }))
+
+    await endSession()
+    transactionSpy.mockRestore()
+
+    expect(resultCode).toBe('WINDOW_CLOSED')
   })
 
   test('adds each session to the all-time aggregate, in the time zone of the booth', async () => {
