@@ -35,3 +35,13 @@ export function getExactScore (searchText, { spellings }) {
 export function getInfixScore (searchText, { spellings }) {
   return spellings.some((spelling) => searchText.compact.includes(spelling.text)) ? INFIX_SCORE : 0
 }
+
+/** Returns the condition, as findCandidates takes it, that every text with an exact score meets. */
+export function getExactCondition ({ spellings }) {
+  return spellings.flatMap(({ text, mustStartWord, wordStart, lineStart }) => mustStartWord ? [[wordStart], [lineStart]] : [[text]])
+}
+
+/** Returns the condition that every text with an infix score meets. */
+export function getInfixCondition ({ spellings }) {
+  return spellings.map(({ text }) => [text])
+}

@@ -1,5 +1,7 @@
 // Turns a query into terms. A term is one word of the query with every spelling under which it may be found.
 
+import { lruMemoize } from '@reduxjs/toolkit'
+
 import { getHangulAlternatives } from './hangul.js'
 import { getRomajiAlternatives } from './romaji.js'
 import { normalizeSearchText, removeSpaces } from './search-text.js'
@@ -33,12 +35,13 @@ function createTerm (word) {
 /**
  * Returns { terms, phrase }. terms are ordered longest first, since a long term excludes the most records.
  * phrase is all the words as one term, or null when there are fewer than two.
+ * The last result is kept, because each visible row asks for it again.
  */
-export function parseQuery (query) {
+export const parseQuery = lruMemoize((query) => {
   const typedWords = query.slice(0, MAX_QUERY_LENGTH).match(WORD_PATTERN) ?? []
   const words = typedWords.map((word) => removeSpaces(normalizeSearchText(word))).filter(Boolean)
   return {
     terms: [...new Set(words)].sort((first, second) => second.length - first.length).map(createTerm),
     phrase: words.length > 1 ? createTerm(words.join('')) : null
   }
-}
+})

@@ -1,23 +1,27 @@
 // Searches records by artist, title, aliases and track titles, for the booth and the guest page.
 
-import { createCorpus, findEntries } from './corpus.js'
+import { createGramFilter, findCandidates } from './gram-filter.js'
 import { getIndexEntry } from './index-entry.js'
-import { getExactScore, getInfixScore } from './match-term.js'
-import { getTypoProbes, getTypoScore } from './match-typo.js'
+import { getExactCondition, getExactScore, getInfixCondition, getInfixScore } from './match-term.js'
+import { getTypoCondition, getTypoScore } from './match-typo.js'
 import { parseQuery } from './parse-query.js'
 
 const NAME_WEIGHT = 3
 const PHRASE_WEIGHT = 4
 
-const INFIX_FALLBACK = { getScore: getInfixScore, maxTermCount: Infinity }
-const TYPO_FALLBACK = { getScore: getTypoScore, maxTermCount: 1 }
+// How terms that have no exact match may match, from the strictest pass to the loosest.
+const FALLBACKS = [
+  null,
+  { getScore: getInfixScore, getCondition: getInfixCondition, maxTermCount: Infinity },
+  { getScore: getTypoScore, getCondition: getTypoCondition, maxTermCount: 1 }
+]
 
 /**
  * Indexes each record object once, whichever index it is part of. So a rebuild costs only the changed records, and
  * calling this on small slices of records in idle time makes the later call for all of them immediate.
  */
 export function createSearchIndex ({ records }) {
-  return { records, corpus: createCorpus(records.map(getIndexEntry)) }
+  return { records, gramFilter: createGramFilter(records.map(getIndexEntry)) }
 }
 
 function getTermScore (entry, term, getScore) {
@@ -53,6 +57,12 @@ function rankEntries ({ entries, terms, phrase, fallback }) {
   return [].concat(...recordsByScore.filter(Boolean).reverse())
 }
 
+function findMatches ({ gramFilter, terms, phrase, fallback }) {
+  const phraseCondition = phrase ? getExactCondition(phrase) : []
+  const conditions = terms.map((term) => [...getExactCondition(term), ...phraseCondition, ...fallback?.getCondition(term) ?? []])
+  return rankEntries({ entries: findCandidates({ gramFilter, conditions }), terms, phrase, fallback })
+}
+
 // Some names have no letter at all: the band !!!, the album ÷.
 function searchSymbols ({ records, symbols }) {
   return symbols === '' ? records : records.filter((record) => record.artist.includes(symbols) || record.title.includes(symbols))
@@ -64,19 +74,13 @@ function searchSymbols ({ records, symbols }) {
  * A blank query returns every record.
  */
 export function searchRecords ({ searchIndex, query }) {
-  const { records, corpus } = searchIndex
+  const { records, gramFilter } = searchIndex
   const { terms, phrase } = parseQuery(query)
   if (terms.length === 0) return searchSymbols({ records, symbols: query.trim() })
 
-  const [longestTerm] = terms
-  const entries = findEntries({ corpus, probes: longestTerm.spellings.map(({ text }) => ({ form: 'compact', fragment: text })) })
-  const exactMatches = rankEntries({ entries, terms, phrase })
-  if (exactMatches.length > 0) return exactMatches
-
-  const infixMatches = rankEntries({ entries, terms, fallback: INFIX_FALLBACK })
-  if (infixMatches.length > 0) return infixMatches
-
-  // A typo probe also matches the term as typed, so these entries include those whose typo is in another term.
-  const probes = getTypoProbes(terms.find((term) => getTypoProbes(term).length > 0) ?? longestTerm)
-  return rankEntries({ entries: findEntries({ corpus, probes }), terms, fallback: TYPO_FALLBACK })
+  for (const fallback of FALLBACKS) {
+    const matches = findMatches({ gramFilter, terms, phrase, fallback })
+    if (matches.length > 0) return matches
+  }
+  return []
 }
