@@ -1,2 +1,1 @@
 .banner:not(:empty) { padding: 0 var(--space-lg) var(--space-md); }
-.results { display: flex; flex: 1; flex-direction: column; padding: 0 var(--space-lg); }

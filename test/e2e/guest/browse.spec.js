@@ -3,7 +3,7 @@ import { expect } from '@playwright/test'
 import { getCueButton, getRecordTiles, openGuestPage } from '#test/e2e/support/guest-page.js'
 import { getGuestPageUrl, test } from '#test/e2e/support/pages.js'
 import { context } from '#test/support/backend.js'
-import { createOpenBooth, createTestBooth, insertRecords } from '#test/support/booths.js'
+import { createOpenBooth, createRecordFields, createTestBooth, insertRecords } from '#test/support/booths.js'
 import { uploadTestImage } from '#test/support/images.js'
 import { openNewSet } from '#test/support/open-set.js'
 
@@ -26,6 +26,19 @@ test('a tile shows an uploaded cover', async ({ guestPage }) => {
   await insertRecords({ boothId: booth.boothId, records: [{ artist: 'Sade', title: 'Promise', coverUrl }] })
 
   await openGuestPage({ guestPage, booth })
+
+  await expect(getRecordTiles(guestPage).locator('img')).toHaveJSProperty('naturalWidth', 64)
+})
+
+test('a search result from beyond the first screen shows its cover', async ({ guestPage }) => {
+  const booth = await createOpenBooth()
+  const { url: coverUrl } = await uploadTestImage(booth)
+  const newerRecords = Array.from({ length: 20 }, (_, recordIndex) => createRecordFields(recordIndex))
+  await insertRecords({ boothId: booth.boothId, records: [{ artist: 'Sade', title: 'Promise', coverUrl }, ...newerRecords] })
+  await openGuestPage({ guestPage, booth })
+  await expect(getRecordTiles(guestPage).filter({ hasText: 'Promise' })).toHaveCount(0)
+
+  await guestPage.getByRole('searchbox').pressSequentially('sade')
 
   await expect(getRecordTiles(guestPage).locator('img')).toHaveJSProperty('naturalWidth', 64)
 })

@@ -1,15 +1,16 @@
 .cover {
-  position: relative;
   flex: none;
   aspect-ratio: 1;
 
-  > * { position: absolute; width: 100%; height: 100%; object-fit: cover; }
+  > * { width: 100%; aspect-ratio: 1; object-fit: cover; }
 }
 
 .withDisc {
   position: relative;
   flex: none;
   width: calc(var(--cover-size) * 1.28);
+
+  > .cover { position: relative; }
 
   &::before {
     content: '';

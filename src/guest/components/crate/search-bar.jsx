@@ -33,19 +33,21 @@ export function SearchBar ({ query, onChangeQuery, onPickRandom }) {
     <form role='search' className={styles.searchBar} onSubmit={handleSubmit}>
       <div className={styles.box}>
         <Icon path={mdiMagnify} />
-        <input
-          ref={inputRef}
-          type='search'
-          name='query'
-          aria-label={t('crate.searchLabel')}
-          placeholder={recordCount ? t('crate.searchCount', { count: recordCount }) : t('crate.search')}
-          autoCapitalize='off'
-          autoComplete='off'
-          autoCorrect='off'
-          enterKeyHint='search'
-          value={query}
-          onChange={(event) => onChangeQuery(event.target.value)}
-        />
+        <div className={styles.field}>
+          <input
+            ref={inputRef}
+            type='search'
+            name='query'
+            aria-label={t('crate.searchLabel')}
+            placeholder={recordCount ? t('crate.searchCount', { count: recordCount }) : t('crate.search')}
+            autoCapitalize='off'
+            autoComplete='off'
+            autoCorrect='off'
+            enterKeyHint='search'
+            value={query}
+            onChange={(event) => onChangeQuery(event.target.value)}
+          />
+        </div>
         {query
           ? <IconButton icon={mdiClose} label={t('crate.clearSearch')} onClick={handleClear} />
           : <IconButton icon={mdiDice5Outline} label={t('crate.random')} onClick={onPickRandom} />}

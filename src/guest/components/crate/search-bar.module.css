@@ -8,7 +8,10 @@
   background: var(--color-background-raised);
   color: var(--color-text-muted);
 
-  &:has(input:focus) { border-color: var(--color-text); }
-  input { flex: 1; width: 0; padding: var(--space-md) 0 var(--space-md) var(--space-sm); outline: none; color: var(--color-text); text-overflow: ellipsis; appearance: none; }
+  &:focus-within { border-color: var(--color-text); }
+  input { display: block; width: 100%; height: calc(1.4em + 2 * var(--space-md)); padding-left: var(--space-sm); contain: strict; outline: none; color: var(--color-text); text-overflow: ellipsis; appearance: none; }
   input::-webkit-search-cancel-button { display: none; }
 }
+
+/* As a flex item itself, the input would lay out the whole page on each keystroke, despite its containment. */
+.field { flex: 1; }

@@ -17,12 +17,14 @@ import { createSearchIndex, searchRecords } from '#shared/search/search-records.
 import { VirtualRecordGrid } from './virtual-record-grid.jsx'
 
 // Most records have a track with a word that starts with any two letters, or any one jamo or kana.
-const NAME_ONLY_QUERY_PATTERN = /^\s*([a-z]{0,2}|[ㄱ-ㅣぁ-ヶ])\s*$/i
+const NAME_ONLY_QUERY_PATTERN = /^([a-z]{0,2}|[ㄱ-ㅣぁ-ヶ])$/i
 
 const selectNameIndex = createSelector([selectRecords], (records) => createSearchIndex({ records }))
 const selectTrackIndex = createSelector([selectRecordsWithTracks], (records) => records && createSearchIndex({ records }))
 
-export function SearchResults ({ filters: { query, genre, decade }, onClearFilters }) {
+export function SearchResults ({ filters, isTyping, onClearFilters }) {
+  const { genre, decade } = filters
+  const query = filters.query.trim()
   const t = useTranslator()
   const nameIndex = useSelector(selectNameIndex)
   const trackIndex = useSelector(selectTrackIndex)
@@ -39,8 +41,8 @@ export function SearchResults ({ filters: { query, genre, decade }, onClearFilte
 
   return (
     <>
-      <p role='status' className='visually-hidden'>{isFiltered && isComplete && t('crate.resultCount', { count: records.length })}</p>
-      <VirtualRecordGrid records={records} getMatchedTrackTitle={getMatchedTrackTitle} />
+      <p role='status' className='visually-hidden'>{isFiltered && isComplete && !isTyping && t('crate.resultCount', { count: records.length })}</p>
+      <VirtualRecordGrid records={records} isTyping={isTyping} getMatchedTrackTitle={getMatchedTrackTitle} />
       {!isComplete && <Skeleton shape='tile' itemCount={2} />}
       {isComplete && records.length === 0 && (
         <EmptyState icon={mdiMagnify} title={t('crate.noResultsTitle')} text={t('crate.noResultsText')}>

@@ -27,8 +27,8 @@ function getAvailableFilters ({ filters: { query, genre, decade }, facets }) {
 }
 
 /**
- * Returns `{ filters, setFilters, search }`. The state changes at once and the address follows it,
- * because an input method loses its composition when the field's value lags behind a keystroke.
+ * Returns `{ filters, setFilters, search, isTyping }`. The state changes at once and the address follows it, because an
+ * input method loses its composition when the field's value lags behind a keystroke. isTyping is true in between.
  */
 export function useCrateFilters () {
   const location = useLocation()
@@ -63,5 +63,5 @@ export function useCrateFilters () {
     }
   }, [search, location.search, navigate])
 
-  return { filters, setFilters, search }
+  return { filters, setFilters, search, isTyping: filters.query !== parseFilters(location.search).query }
 }

@@ -14,10 +14,14 @@ function getGridLayout () {
   const columnsWidth = Math.min(documentElement.clientWidth, MAX_PAGE_WIDTH) - SPACE.lg
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(columnsWidth / (MIN_TILE_WIDTH + SPACE.lg)))
   const captionHeight = CAPTION_HEIGHT_REM * parseFloat(getComputedStyle(documentElement).fontSize)
-  return { columnCount, rowHeight: Math.round(columnsWidth / columnCount - SPACE.lg + captionHeight) }
+  const rowHeight = Math.round(columnsWidth / columnCount - SPACE.lg + captionHeight)
+  return { columnCount, rowHeight, screenRowCount: Math.ceil(documentElement.clientHeight / rowHeight) }
 }
 
-/** Returns `{ columnCount, rowHeight }`. Computed heights let Back restore the scroll offset before any row is measured. */
+/**
+ * Returns `{ columnCount, rowHeight, screenRowCount }`. Computed heights let Back restore the scroll offset before any
+ * row is measured.
+ */
 export function useGridLayout () {
   const [layout, setLayout] = useState(getGridLayout)
   useEffect(() => {

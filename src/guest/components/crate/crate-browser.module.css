@@ -1,0 +1,1 @@
+.results { display: flex; flex: 1; flex-direction: column; padding: 0 var(--space-lg); }
