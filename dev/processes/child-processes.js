@@ -18,6 +18,7 @@ async function exitWithChildren (exitCode) {
 
 /** Each child leads its own process group, so that it and its descendants get exactly one SIGINT. */
 function startChild ({ command, args, env, stdio = ['ignore', 'inherit', 'inherit'] }) {
+  if (isStopping) throw new Error(`command=${command} was not started, since isStopping=true`)
   const child = spawn(command, args, { stdio, detached: true, env: { ...process.env, ...env } })
   runningChildren.add(child)
   child.on('exit', () => runningChildren.delete(child))
@@ -50,7 +51,7 @@ export async function superviseChildren (runSteps) {
   try {
     await runSteps()
   } catch (error) {
-    console.error(error.message)
+    if (!isStopping) console.error(error.message)
     await exitWithChildren(1)
   }
 }
