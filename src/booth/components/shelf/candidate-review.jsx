@@ -40,7 +40,8 @@ function ReviewSummary ({ candidates, setConfirmed }) {
   )
 }
 
-export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, onRetry, onRetake }) {
+/** Other props are ReviewFooter's. */
+export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, onRetry, onRetake, ...footerProps }) {
   const styles = useStyles()
   const { t } = useTranslation()
   // With large text the overview would leave no height for the list.
@@ -63,7 +64,7 @@ export function CandidateReview ({ photo, candidates, setConfirmed, onCorrect, o
   )
 
   return (
-    <Screen title={t('shelf.title')} footer={<ReviewFooter albums={confirmedAlbums} />}>
+    <Screen title={t('shelf.title')} footer={<ReviewFooter albums={confirmedAlbums} {...footerProps} />}>
       <OfflineImportBanner />
       {hasOverview && <PhotoOverview photo={photo} candidates={candidates} visibleNumbers={visibleNumbers} />}
       <ReviewSummary candidates={candidates} setConfirmed={setConfirmed} />

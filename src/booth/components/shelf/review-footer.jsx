@@ -23,12 +23,11 @@ function formatShortLocation (text) {
   return shortText === text ? text : `${shortText}…`
 }
 
-export function ReviewFooter ({ albums }) {
+export function ReviewFooter ({ albums, shelfLocation, onChangeShelfLocation }) {
   const { t } = useTranslation()
   const isOnline = useSelector(selectIsOnline)
   const remainingCount = useRemainingRecordCount()
   const startImport = useStartImport('importShelfRecords')
-  const [shelfLocation, setShelfLocation] = useState(null)
   const [isLocationOpen, setIsLocationOpen] = useState(false)
 
   const [addAlbums, { isPending, error }] = useAsyncAction(() => (
@@ -65,7 +64,7 @@ export function ReviewFooter ({ albums }) {
         schema={recordFieldsSchema.shape.shelfLocation}
         initialText={shelfLocation ?? ''}
         submitLabel={t('common.save')}
-        onSave={setShelfLocation}
+        onSave={onChangeShelfLocation}
         onClose={() => setIsLocationOpen(false)}
       />
     </>

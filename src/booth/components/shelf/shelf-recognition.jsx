@@ -20,6 +20,7 @@ export function ShelfRecognition ({ file, onRetake }) {
   const { phase, result, error, retryRecognition } = useRecognition(file)
   const { candidates, setConfirmed } = useCandidates(result?.candidates ?? [])
   const [correctedCandidate, setCorrectedCandidate] = useState(null)
+  const [shelfLocation, setShelfLocation] = useState(null)
   useDiscardGuard(candidates.some(({ status }) => status !== 'inCrate'))
 
   if (!result) return <RecognitionProgress uri={file.uri} phase={phase} error={error} onRetry={retryRecognition} onRetake={onRetake} />
@@ -49,6 +50,8 @@ export function ShelfRecognition ({ file, onRetake }) {
           photo={photo}
           candidates={candidates}
           setConfirmed={setConfirmed}
+          shelfLocation={shelfLocation}
+          onChangeShelfLocation={setShelfLocation}
           onCorrect={setCorrectedCandidate}
           onRetry={retryRecognition}
           onRetake={onRetake}
