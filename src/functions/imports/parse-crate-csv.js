@@ -13,7 +13,7 @@ import { getExcerpt } from './import-items.js'
 
 // Control, private-use and unassigned code points. Not U+0080-U+009F, which text in a misdetected encoding has too.
 const NON_TEXT_PATTERN = /(?![\s\x80-\x9f])[\p{Cc}\p{Co}\p{Cn}]/gu
-const TEXT_SAMPLE_LENGTH = 65_536
+const SAMPLE_BYTE_COUNT = 65_536
 // In compressed data, such as a workbook or a photo, about one byte in ten is a control character.
 const MAX_NON_TEXT_RATIO = 0.03
 
@@ -21,8 +21,15 @@ function createNotTextError (message) {
   return createCodedError({ code: ERROR_CODES.NOT_A_TEXT_FILE, message })
 }
 
-function assertIsText (text) {
-  const sample = text.slice(0, TEXT_SAMPLE_LENGTH)
+function decodeBytes ({ bytes, chosenEncoding }) {
+  const encoding = chosenEncoding ?? chardet.detect(bytes)
+  if (!iconv.encodingExists(encoding)) throw createNotTextError(`encoding=${encoding} is not supported`)
+  return { encoding, text: iconv.decode(bytes, encoding) }
+}
+
+/** Reads only the start of bytes, since chardet takes seconds over a large binary file. */
+function assertIsText ({ bytes, chosenEncoding }) {
+  const { text: sample } = decodeBytes({ bytes: bytes.subarray(0, SAMPLE_BYTE_COUNT), chosenEncoding })
   const nonTextCount = sample.match(NON_TEXT_PATTERN)?.length ?? 0
   if (nonTextCount > sample.length * MAX_NON_TEXT_RATIO) {
     throw createNotTextError(`nonTextCount=${nonTextCount} in the first ${sample.length} characters`)
@@ -71,10 +78,8 @@ function parseRecordRows ({ rows, layout }) {
  */
 export function parseCrateCsv ({ bytes, columnMapping, encoding: chosenEncoding, isFirstRowHeader = false }) {
   assertFileSize(bytes.length)
-  const encoding = chosenEncoding ?? chardet.detect(bytes)
-  if (!iconv.encodingExists(encoding)) throw createNotTextError(`encoding=${encoding} is not supported`)
-  const text = iconv.decode(bytes, encoding)
-  assertIsText(text)
+  assertIsText({ bytes, chosenEncoding })
+  const { encoding, text } = decodeBytes({ bytes, chosenEncoding })
 
   const rows = parseCsvRows(text)
   const recognizedHeaderRow = findHeaderRow(rows)
