@@ -11,8 +11,8 @@ import { subscribeToValue } from '#guest/store/subscribe-to-value.js'
 import { createIndexedRecords } from './indexed-records.js'
 import { subscribeToResume } from './page-lifecycle.js'
 
-const POLL_INTERVAL_MS = 120_000
-const EMPTY_POLL_INTERVAL_MS = 10_000
+export const POLL_INTERVAL_MS = 120_000
+export const EMPTY_POLL_INTERVAL_MS = 10_000
 
 function selectRefreshKey (state) {
   const { activeSetId, windowState } = selectBooth(state)
