@@ -1,18 +1,20 @@
 /* use-grid-layout.js computes the same columns and row height for the virtualizer. */
 .grid {
-  --caption-height: 3.75rem;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(160px, 40%), 1fr));
   column-gap: var(--space-lg);
   overflow-anchor: none;
 
-  > li { box-sizing: content-box; aspect-ratio: 1; padding-bottom: var(--caption-height); contain: size; }
+  > li { padding-bottom: var(--space-sm); }
 }
 
 /* Containment keeps the layout of a tile's new text from reaching the grid. */
 .tile {
+  --caption-height: calc(3.75rem - var(--space-sm));
   display: block;
-  height: calc(100% + var(--caption-height) - var(--space-sm));
+  box-sizing: content-box;
+  aspect-ratio: 1;
+  padding-bottom: var(--caption-height);
   contain: strict;
   font-size: var(--font-size-secondary);
   text-rendering: optimizeSpeed;
@@ -35,4 +37,4 @@
 .mark { top: 0; }
 .mark[data-status='playing'] { background: var(--color-accent); color: var(--color-on-accent); }
 .mark[data-status='played'], .matchedTrack { background: var(--color-on-slip); color: var(--color-slip); }
-.matchedTrack { bottom: calc(var(--caption-height) - var(--space-sm)); }
+.matchedTrack { bottom: var(--caption-height); }
