@@ -32,6 +32,7 @@ function subscribeToQuery ({ target, onData }) {
 
 export function createBackend ({ auth, firestore, functions }) {
   let pendingSignIn = null
+  let latestCall = null
 
   // Firebase limits new accounts per IP address and a room shares one, so a guest gets an account on their first action.
   async function ensureSignedIn () {
@@ -41,15 +42,26 @@ export function createBackend ({ auth, firestore, functions }) {
     await pendingSignIn
   }
 
+  async function sendCall (functionName, input) {
+    await ensureSignedIn().catch(rethrowCodedError)
+    await httpsCallable(functions, functionName, { timeout: CALL_TIMEOUT_MS })(input).catch(rethrowCodedError)
+  }
+
   return {
-    async callFunction (functionName, input) {
-      await ensureSignedIn().catch(rethrowCodedError)
-      await httpsCallable(functions, functionName, { timeout: CALL_TIMEOUT_MS })(input).catch(rethrowCodedError)
+    callFunction (functionName, input) {
+      latestCall = sendCall(functionName, input)
+      return latestCall
     },
 
     updateDocument: ({ path, fields }) => updateDoc(doc(firestore, path), fields).catch(rethrowCodedError),
 
-    subscribeToGuestId: (onData) => onAuthStateChanged(auth, (user) => onData(user?.uid ?? null)),
+    /** Reports a new id after the call that signed in. A listener that starts during that call's commit can miss it. */
+    subscribeToGuestId (onData) {
+      return onAuthStateChanged(auth, async () => {
+        await Promise.allSettled([latestCall])
+        onData(auth.currentUser?.uid ?? null)
+      })
+    },
 
     subscribeToDocument ({ path, onData, onSyncChange }) {
       return subscribeToTarget({ target: doc(firestore, path), onSyncChange, onSnapshotConfirmed: (snapshot) => onData(getPlainDocument(snapshot)) })

@@ -26,11 +26,11 @@ function callBoothFunction (functionName, input) {
   }
 }
 
-/** If a listener misses an accepted cue or message, the page would otherwise wait for it until a reload. */
+/** If a listener misses an accepted cue or message, or its sender's profile, the page would otherwise stay stale. */
 function restartListenersUnlessDelivered ({ documentId, selectDocuments }) {
   return async (dispatch, getState, { loadBackend }) => {
     await waitForMs(DELIVERY_TIMEOUT_MS)
-    if (selectDocuments(getState())?.some(({ id }) => id === documentId)) return
+    if (selectProfile(getState()) && selectDocuments(getState())?.some(({ id }) => id === documentId)) return
     const backend = await loadBackend()
     await backend.restartListeners()
   }

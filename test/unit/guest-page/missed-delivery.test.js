@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 
 import { createStore } from '#guest/store/create-store.js'
 import { submitCueDraft, submitMessageDraft } from '#guest/store/guest-actions.js'
-import { cuesReceived } from '#guest/store/guest.js'
+import { cuesReceived, profileReceived } from '#guest/store/guest.js'
 
 const PAGE_DATA = { booth: { id: 'booth' }, catalog: { rows: [], recordCount: 0, facets: { genres: [], decades: [] } }, language: 'en', texts: {} }
 const submitCue = submitCueDraft({ recordId: 'record', trackPosition: null })
@@ -24,12 +24,16 @@ test.each([['cue', submitCue], ['message', submitMessageDraft()]])('an accepted 
   expect(backend.restartListeners).toHaveBeenCalledOnce()
 })
 
-test('a delivered cue does not restart the listeners', async () => {
+test.each([
+  ['with the profile does not restart', { id: 'guest' }, 0],
+  ['without the profile restarts', null, 1]
+])('a cue delivered %s the listeners', async (description, profile, expectedRestartCount) => {
   const { backend, store } = createGuestStore()
   await store.dispatch(submitCue)
 
+  store.dispatch(profileReceived(profile))
   store.dispatch(cuesReceived([{ id: backend.callFunction.mock.lastCall[1].cueId }]))
   await vi.runAllTimersAsync()
 
-  expect(backend.restartListeners).not.toHaveBeenCalled()
+  expect(backend.restartListeners).toHaveBeenCalledTimes(expectedRestartCount)
 })
