@@ -79,7 +79,8 @@ export function searchRecords ({ searchIndex, query }) {
   if (terms.length === 0) return searchSymbols({ records, symbols: query.trim() })
 
   for (const fallback of FALLBACKS) {
-    const matches = findMatches({ gramFilter, terms, phrase, fallback })
+    // A record that matches phrase is found by the first pass.
+    const matches = findMatches({ gramFilter, terms, phrase: fallback ? null : phrase, fallback })
     if (matches.length > 0) return matches
   }
   return []
